@@ -1,0 +1,46 @@
+import * as v from "valibot";
+import { isCalendarDate } from "@/utils/calendar";
+
+export const LOG_ENTRY_TYPES = [
+	"night",
+	"day",
+	"instrument",
+	"ipc",
+	"medical",
+	"review",
+	"refresher",
+] as const;
+
+export const MAX_ENTRY_COUNT_VALUE = 999;
+export const MAX_VALID_MONTHS = 120;
+export const MAX_NOTE_LENGTH = 2000;
+
+const countSchema = v.pipe(
+	v.number(),
+	v.integer(),
+	v.minValue(0),
+	v.maxValue(MAX_ENTRY_COUNT_VALUE),
+);
+
+/** Fields that do not apply to an entry's type hold 0, false or null. */
+export const logEntrySchema = v.object({
+	id: v.string(),
+	date: v.pipe(v.string(), v.check(isCalendarDate)),
+	type: v.picklist(LOG_ENTRY_TYPES),
+	/** Landings for "night" (full stop) and "day"; approaches for "instrument". */
+	count: countSchema,
+	takeoffs: countSchema,
+	holding: v.boolean(),
+	interceptTrack: v.boolean(),
+	validMonths: v.nullable(
+		v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(MAX_VALID_MONTHS)),
+	),
+	note: v.pipe(v.string(), v.maxLength(MAX_NOTE_LENGTH)),
+	createdAt: v.number(),
+});
+
+export type LogEntryType = (typeof LOG_ENTRY_TYPES)[number];
+export type LogEntry = v.InferOutput<typeof logEntrySchema>;
+
+/** An entry's content, before it is saved. */
+export type LogEntryDraft = Omit<LogEntry, "id" | "createdAt">;

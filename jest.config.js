@@ -1,0 +1,49 @@
+const ESM_PACKAGES = "immer|react-redux|@reduxjs/toolkit";
+
+const sharedOptions = {
+	moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+	modulePathIgnorePatterns: ["<rootDir>/(build|ios|android)/"],
+};
+
+function createNodeProject(displayName, testMatch, testPathIgnorePatterns = []) {
+	return {
+		...sharedOptions,
+		displayName,
+		testMatch,
+		testPathIgnorePatterns: ["/node_modules/", ...testPathIgnorePatterns],
+		setupFiles: ["<rootDir>/test/support/setupProperties.ts"],
+		transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
+		transformIgnorePatterns: ["/node_modules/(?!expo/virtual)"],
+	};
+}
+
+function createPhoneProject(platform) {
+	const preset = require(`jest-expo/${platform}/jest-preset`);
+	return {
+		...sharedOptions,
+		displayName: platform,
+		preset: `jest-expo/${platform}`,
+		testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/**/*.phone.test.ts"],
+		resolver: "react-native-worklets/jest/resolver.js",
+		setupFilesAfterEnv: ["<rootDir>/test/support/setupPhone.ts"],
+		transform: { "\\.bin$": "jest-expo/src/preset/assetFileTransformer.js" },
+		transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+			pattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
+		),
+	};
+}
+
+module.exports = {
+	testTimeout: 120_000,
+	projects: [
+		createNodeProject(
+			"logic",
+			["<rootDir>/**/*.test.ts"],
+			["\\.phone\\.test\\.ts$", "<rootDir>/test/(reference|native)/"],
+		),
+		createPhoneProject("ios"),
+		createPhoneProject("android"),
+		createNodeProject("reference", ["<rootDir>/test/reference/**/*.test.ts"]),
+		createNodeProject("native", ["<rootDir>/test/native/**/*.test.ts"]),
+	],
+};
