@@ -54,6 +54,14 @@ export type RunwayEnd = v.InferOutput<typeof runwayEndSchema>;
 export type Runway = v.InferOutput<typeof runwaySchema>;
 export type Airport = v.InferOutput<typeof airportSchema>;
 
+/** In degrees. Never crosses the antimeridian: `minLon` is at most `maxLon`. */
+export interface BoundingBox {
+	minLat: number;
+	minLon: number;
+	maxLat: number;
+	maxLon: number;
+}
+
 export interface AirportDistance {
 	airport: Airport;
 	distanceNm: number;
