@@ -1,0 +1,30 @@
+import * as v from "valibot";
+import type { LogEntryType } from "./logEntry";
+
+/** The tracked items, in display order. */
+export const CURRENCY_KEYS = ["night", "day", "ifr", "medical", "review", "refresher"] as const;
+
+export const currencyKeySchema = v.picklist(CURRENCY_KEYS);
+
+export type CurrencyKey = (typeof CURRENCY_KEYS)[number];
+export type LandingKey = "night" | "day";
+/** An item that one dated event renews. */
+export type AnchorKey = "medical" | "review" | "refresher";
+
+/** Returns the entry type that the card of `key` adds. */
+export function getEntryType(key: CurrencyKey): LogEntryType {
+	return key === "ifr" ? "instrument" : key;
+}
+
+/** Returns the item that an entry of `type` is logged for. */
+export function getCurrencyKey(type: LogEntryType): CurrencyKey {
+	return type === "instrument" || type === "ipc" ? "ifr" : type;
+}
+
+export function isLandingKey(key: CurrencyKey | LogEntryType): key is LandingKey {
+	return key === "night" || key === "day";
+}
+
+export function isAnchorKey(key: CurrencyKey | LogEntryType): key is AnchorKey {
+	return key === "medical" || key === "review" || key === "refresher";
+}
