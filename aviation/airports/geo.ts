@@ -1,6 +1,9 @@
 import type { Position } from "./types";
 
-export const EARTH_RADIUS_NM = 3440.065;
+const EARTH_RADIUS_NM = 3440.065;
+
+/** Length of one degree of a great circle, such as a degree of latitude. */
+export const NM_PER_DEGREE = toRadians(EARTH_RADIUS_NM);
 
 export function toRadians(degrees: number): number {
 	return (degrees * Math.PI) / 180;
@@ -39,4 +42,13 @@ export function getBearingDeg(from: Position, to: Position): number {
 	const north =
 		Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(deltaLon);
 	return normalizeDegrees(toDegrees(Math.atan2(east, north)));
+}
+
+/** Clockwise from north, 45° apart. */
+export const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
+
+/** Splits a displacement along `bearingDeg` into components in the unit of `distance`. */
+export function toEastNorth(bearingDeg: number, distance: number): { east: number; north: number } {
+	const bearing = toRadians(bearingDeg);
+	return { east: distance * Math.sin(bearing), north: distance * Math.cos(bearing) };
 }
