@@ -14,6 +14,8 @@ const windSchema = v.object({
 	gustKt: nullableNumber,
 	/** Clockwise range of a group such as 310V040. */
 	range: v.nullable(v.object({ fromDeg: v.number(), toDeg: v.number() })),
+	/** Set when a gust or range was reported but is unreadable, so the wind may be worse. */
+	isIncomplete: v.optional(v.literal(true)),
 });
 
 const visibilitySchema = v.object({
@@ -33,6 +35,8 @@ const conditionsSchema = v.object({
 	/** "none" is a sky known to have no ceiling; null is an unknown sky. */
 	ceilingFt: v.nullable(v.union([v.number(), v.literal("none")])),
 	cloudLayers: v.array(cloudLayerSchema),
+	/** Set for CAVOK and NSC, which rule out low cloud only. */
+	mayHaveHighCloud: v.optional(v.literal(true)),
 	/** Present-weather groups as coded, such as "-TSRA". */
 	weatherCodes: v.array(v.string()),
 	category: v.nullable(v.picklist(FLIGHT_CATEGORIES)),
@@ -62,6 +66,8 @@ const tafPeriodSchema = v.object({
 	endsAt: v.number(),
 	/** End of a BECMG transition. */
 	transitionEndsAt: nullableNumber,
+	/** The conditions before a BECMG, which can last until its transition ends. */
+	transitionFrom: v.optional(conditionsSchema),
 	probabilityPercent: nullableNumber,
 });
 
@@ -90,6 +96,7 @@ export type Wind = v.InferOutput<typeof windSchema>;
 export type Visibility = v.InferOutput<typeof visibilitySchema>;
 export type CloudLayer = v.InferOutput<typeof cloudLayerSchema>;
 export type Conditions = v.InferOutput<typeof conditionsSchema>;
+export type Sky = Pick<Conditions, "ceilingFt" | "cloudLayers" | "mayHaveHighCloud">;
 export type Metar = v.InferOutput<typeof metarSchema>;
 export type TafPeriod = v.InferOutput<typeof tafPeriodSchema>;
 export type Taf = v.InferOutput<typeof tafSchema>;

@@ -1,0 +1,51 @@
+import { getLowestCeilingBaseFt, isCeilingLayer } from "../category";
+import type { CloudLayer, Sky } from "../types";
+
+export const UNKNOWN_SKY: Sky = { ceilingFt: null, cloudLayers: [] };
+const CLEAR_SKY: Sky = { ceilingFt: "none", cloudLayers: [] };
+const NO_LOW_CLOUD: Sky = { ...CLEAR_SKY, mayHaveHighCloud: true };
+
+const LAYER_PATTERN = /^(FEW|SCT|BKN|OVC|VV)(\d{3}(?!\d))?/;
+const NO_CLOUD_PATTERN = /^(?:CLR|SKC|NCD|NSC|CAVOK)$/;
+// A layer whose amount the sensor omitted (///015, //////CB) or the observer mistyped (BNK008).
+const UNKNOWN_COVER_PATTERN =
+	/^(?:(?:\/{3}|[A-Z0][A-Z]{2})\d{3}(?:CB|TCU|\/{3})?|\/{3,}(?:CB|TCU)|\/{6,})$/;
+
+/** Returns `sky` with one more layer. Layers must be added in the order of the report. */
+export function addCloudLayer(sky: Sky | undefined, cover: unknown, baseFt: number | null): Sky {
+	const { ceilingFt, cloudLayers } = sky ?? CLEAR_SKY;
+	switch (cover) {
+		case "CLR":
+		case "SKC":
+		case "NCD":
+			return sky ?? CLEAR_SKY;
+		case "NSC":
+		case "CAVOK":
+			return sky ?? NO_LOW_CLOUD;
+		case "FEW":
+		case "SCT":
+		case "BKN":
+		case "OVC":
+		case "VV": {
+			const layer: CloudLayer = { cover, baseFt };
+			const layers = [...cloudLayers, layer];
+			// An unknown ceiling stays unknown: later layers lie above it.
+			const affectsCeiling = ceilingFt !== null && isCeilingLayer(layer);
+			return {
+				ceilingFt: affectsCeiling ? getLowestCeilingBaseFt(layers) : ceilingFt,
+				cloudLayers: layers,
+			};
+		}
+		default:
+			// A layer of unknown amount may be the ceiling, unless one was reported below it.
+			return { ceilingFt: ceilingFt === "none" ? null : ceilingFt, cloudLayers };
+	}
+}
+
+/** Adds a group such as "BKN025CB" to `sky`. Returns undefined for any other kind of group. */
+export function applySkyGroup(sky: Sky | undefined, group: string): Sky | undefined {
+	const match = LAYER_PATTERN.exec(group);
+	if (match) return addCloudLayer(sky, match[1], match[2] ? Number(match[2]) * 100 : null);
+	if (NO_CLOUD_PATTERN.test(group)) return addCloudLayer(sky, group, null);
+	return UNKNOWN_COVER_PATTERN.test(group) ? addCloudLayer(sky, null, null) : undefined;
+}

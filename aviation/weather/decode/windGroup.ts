@@ -1,0 +1,45 @@
+import type { Wind } from "../types";
+import { readNumber } from "./fields";
+
+// An E prefix marks an estimate, and P a speed above the sensor's range.
+const WIND_PATTERN = /^E?(\d{3}|VRB|\/{3})P?(\d{2,3})(?:GP?(\d{2,3}|\/\/))?(KT|MPS|KMH)$/;
+const RANGE_PATTERN = /^(\d{3})V(\d{3})$/;
+const KNOTS_PER_UNIT = { KT: 1, MPS: 3600 / 1852, KMH: 1000 / 1852 };
+const MAX_WIND_KT = 250;
+
+/** Validates each value. Returns null when the speed is impossible. */
+export function createWind(direction: unknown, speed: unknown, gust: unknown): Wind | null {
+	const speedKt = readNumber(speed, 0, MAX_WIND_KT);
+	if (speedKt === null) return null;
+	const wind: Wind = {
+		directionDeg: direction === "VRB" ? direction : readNumber(direction, 0, 360),
+		speedKt,
+		gustKt: readNumber(gust, speedKt, MAX_WIND_KT),
+		range: null,
+	};
+	const isGustUnreadable = wind.gustKt === null && gust !== null && gust !== undefined;
+	return isGustUnreadable ? { ...wind, isIncomplete: true } : wind;
+}
+
+/** Parses "27014G22KT". Returns undefined for any other kind of group. */
+export function parseWindGroup(group: string): Wind | null | undefined {
+	const match = WIND_PATTERN.exec(group);
+	if (!match) return undefined;
+	const [, direction, speed, gust, unit] = match;
+	const knotsPerUnit = KNOTS_PER_UNIT[unit as keyof typeof KNOTS_PER_UNIT];
+	return createWind(
+		direction === "VRB" ? direction : Number(direction),
+		Math.round(Number(speed) * knotsPerUnit),
+		gust === undefined ? null : Math.round(Number(gust) * knotsPerUnit),
+	);
+}
+
+/** Adds a group such as "310V040" to `wind`. Returns undefined for any other kind of group. */
+export function applyWindRange(wind: Wind, group: string): Wind | undefined {
+	const match = RANGE_PATTERN.exec(group);
+	if (!match) return undefined;
+	const fromDeg = Number(match[1]);
+	const toDeg = Number(match[2]);
+	if (fromDeg > 360 || toDeg > 360) return { ...wind, isIncomplete: true };
+	return { ...wind, range: { fromDeg, toDeg } };
+}
