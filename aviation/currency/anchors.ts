@@ -11,7 +11,7 @@ import { createDatedStatus, createUndatedStatus } from "./createStatus";
 import type { CurrencyStatus } from "./types";
 
 /** A medical has no default: its length depends on the class and on the pilot's age. */
-export const DEFAULT_VALID_MONTHS: Partial<Record<LogEntryType, number>> = {
+const DEFAULT_VALID_MONTHS: Partial<Record<LogEntryType, number>> = {
 	review: 24,
 	refresher: 24,
 };
@@ -22,7 +22,7 @@ export const anchorSummarySchema = v.nullable(
 
 type AnchorSummary = v.InferOutput<typeof anchorSummarySchema>;
 
-export function getValidMonths(entry: LogEntryDraft): number | null {
+export function getValidMonths(entry: Pick<LogEntryDraft, "type" | "validMonths">): number | null {
 	return entry.validMonths ?? DEFAULT_VALID_MONTHS[entry.type] ?? null;
 }
 

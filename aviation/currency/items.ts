@@ -11,10 +11,15 @@ export type LandingKey = "night" | "day";
 /** An item that one dated event renews. */
 export type AnchorKey = "medical" | "review" | "refresher";
 
-/** Returns the entry type that the card of `key` adds. */
-export function getEntryType(key: CurrencyKey): LogEntryType {
-	return key === "ifr" ? "instrument" : key;
-}
+/** The entry types that count toward each item. The first is the type that its card adds. */
+export const ENTRY_TYPES_BY_KEY: Record<CurrencyKey, readonly [LogEntryType, LogEntryType?]> = {
+	night: ["night"],
+	day: ["day", "night"],
+	ifr: ["instrument", "ipc"],
+	medical: ["medical"],
+	review: ["review"],
+	refresher: ["refresher"],
+};
 
 /** Returns the item that an entry of `type` is logged for. */
 export function getCurrencyKey(type: LogEntryType): CurrencyKey {

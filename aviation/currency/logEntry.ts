@@ -62,10 +62,14 @@ export const EMPTY_ENTRY_FIELDS = {
 	note: "",
 } as const satisfies Omit<LogEntryDraft, "date" | "type">;
 
-/** Returns a sorted copy. Entries of one date keep their relative order. */
+/**
+ * Returns a sorted copy; within one date, the entry added last comes first. Takes linear time on a
+ * log stored oldest first.
+ */
 export function sortNewestFirst<Entry extends LogEntryDraft>(entries: readonly Entry[]): Entry[] {
-	return entries.slice().sort((first, second) => {
+	const oldestFirst = entries.slice().sort((first, second) => {
 		if (first.date === second.date) return 0;
-		return first.date < second.date ? 1 : -1;
+		return first.date < second.date ? -1 : 1;
 	});
+	return oldestFirst.reverse();
 }

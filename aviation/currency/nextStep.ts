@@ -21,7 +21,7 @@ function describeAnchorStep(
 	if (!expiresOn) return `Log your latest ${event} to track it.`;
 	if (state === "current")
 		return `A ${event} by ${formatDeadline(expiresOn, today)} keeps you current.`;
-	return `Expired after ${formatDeadline(expiresOn, today)}. Log your next ${event} when it is done.`;
+	return `It ended on ${formatDeadline(expiresOn, today)}. You need a new ${event}.`;
 }
 
 function describePlan(
@@ -32,8 +32,8 @@ function describePlan(
 	const verb = `${state === "current" ? "keep" : "make"}${taskCount === 1 ? "s" : ""}`;
 	const fullPeriod =
 		key === "ifr"
-			? `for ${INSTRUMENT_VALID_MONTHS} calendar months from that flight`
-			: `for ${LANDING_VALID_DAYS} days from that flight`;
+			? `for ${INSTRUMENT_VALID_MONTHS} calendar months from the first of them`
+			: `for ${LANDING_VALID_DAYS} days from the first of them`;
 	return [
 		capitalizeFirst(describeTasks(key, tasks)),
 		key === "night" && "at night",
@@ -60,6 +60,6 @@ export function describeNextStep(status: CurrencyStatus): string {
 		return `${planText}. After ${formatDeadline(graceEndsOn, today)} you need an IPC.`;
 	}
 	if (state === "unknown")
-		return `${planText}, unless your grace has already ended. Then you need an IPC.`;
+		return `${planText}, if you are current or in grace when you fly. Otherwise you need an IPC.`;
 	return `${planText}.`;
 }

@@ -25,10 +25,12 @@ export interface WatchText {
 	spoken: string;
 }
 
-const NOT_CURRENT_TEXTS: Record<
-	NotCurrentReason,
-	{ value: string; shortValue: string; hint?: string }
-> = {
+interface ValueTexts {
+	value: string;
+	shortValue: string;
+}
+
+const NOT_CURRENT_TEXTS: Record<NotCurrentReason, ValueTexts & { hint?: string }> = {
 	notLogged: { value: "Not logged", shortValue: DASH, hint: "Tap to add" },
 	incomplete: { value: "Not current", shortValue: "Not current" },
 	expired: { value: "Lapsed", shortValue: "Lapsed" },
@@ -47,11 +49,11 @@ const NOT_CURRENT_TEXTS: Record<
 	futureEntry: { value: "Unknown", shortValue: "Unknown", hint: "An entry is dated after today" },
 };
 
-function formatValue({ reason, daysLeft, plan }: CurrencyStatus): string {
+function getValueTexts({ reason, daysLeft, plan }: CurrencyStatus): ValueTexts {
 	// Without flights the pilot is not current; an anchor that is not logged may just not apply.
-	if (reason === "notLogged" && plan) return NOT_CURRENT_TEXTS.incomplete.value;
-	if (reason) return NOT_CURRENT_TEXTS[reason].value;
-	return daysLeft ? formatCount(daysLeft, "day") : "Last day";
+	if (reason) return NOT_CURRENT_TEXTS[reason === "notLogged" && plan ? "incomplete" : reason];
+	if (!daysLeft) return { value: "Last day", shortValue: "Last day" };
+	return { value: formatCount(daysLeft, "day"), shortValue: `${formatInteger(daysLeft)} d` };
 }
 
 function formatExpiry({ state, expiresOn, today }: CurrencyStatus): string | null {
@@ -90,24 +92,23 @@ function formatHint({
 export function getCardText(status: CurrencyStatus): CardText {
 	return {
 		label: CURRENCY_LABELS[status.key].title,
-		value: formatValue(status),
+		value: getValueTexts(status).value,
 		detail: joinDetails([formatExpiry(status), formatHint(status)]),
 	};
 }
 
 export function getWatchText(status: CurrencyStatus): WatchText {
 	const { short: label, subject } = CURRENCY_LABELS[status.key];
-	const { reason, daysLeft } = status;
-	if (daysLeft !== null) {
-		const value = daysLeft > 0 ? `${formatInteger(daysLeft)} d` : "Last day";
-		const spoken = `${subject} expires ${formatDaysAhead(daysLeft)}`;
-		return { label, value, line: `${label} ${value.toLowerCase()}`, spoken };
-	}
-	const stateText = formatValue(status).toLowerCase();
+	const { value, shortValue } = getValueTexts(status);
+	const { daysLeft } = status;
+	const stateText = (daysLeft === null ? value : shortValue).toLowerCase();
 	return {
 		label,
-		value: reason ? NOT_CURRENT_TEXTS[reason].shortValue : DASH,
+		value: shortValue,
 		line: `${label} ${stateText}`,
-		spoken: `${subject}: ${stateText}`,
+		spoken:
+			daysLeft === null
+				? `${subject}: ${stateText}`
+				: `${subject} expires ${formatDaysAhead(daysLeft)}`,
 	};
 }

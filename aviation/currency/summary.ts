@@ -2,7 +2,7 @@ import * as v from "valibot";
 import type { CalendarDate } from "@/utils/calendar";
 import { anchorSummarySchema, summarizeAnchor } from "./anchors";
 import { instrumentSummarySchema, summarizeInstrument } from "./instrumentSummary";
-import { getCurrencyKey, type CurrencyKey } from "./items";
+import { ENTRY_TYPES_BY_KEY, isAnchorKey, type CurrencyKey } from "./items";
 import { landingSummarySchema, summarizeLandings } from "./landings";
 import { calendarDateSchema, sortNewestFirst, type LogEntryDraft } from "./logEntry";
 
@@ -23,46 +23,32 @@ export const logSummarySchema = v.object({
 
 export type LogSummary = v.InferOutput<typeof logSummarySchema>;
 
-/** Groups the entries by the items that they count toward on `today`, each list newest first. */
-export function groupEntries<Entry extends LogEntryDraft>(
+/** Returns the entries of the types that count toward `key`. */
+export function selectItemEntries<Entry extends LogEntryDraft>(
 	entries: readonly Entry[],
-	today: CalendarDate,
-) {
-	const entriesByKey: Record<CurrencyKey, Entry[]> = {
-		night: [],
-		day: [],
-		ifr: [],
-		medical: [],
-		review: [],
-		refresher: [],
-	};
-	let latestEntryDate: CalendarDate | null = null;
-	let nextEntryDate: CalendarDate | null = null;
-	for (const entry of sortNewestFirst(entries)) {
-		if (entry.date > today) {
-			nextEntryDate = entry.date;
-			continue;
-		}
-		latestEntryDate ??= entry.date;
-		entriesByKey[getCurrencyKey(entry.type)].push(entry);
-		if (entry.type === "night") entriesByKey.day.push(entry);
-	}
-	return { entriesByKey, latestEntryDate, nextEntryDate };
+	key: CurrencyKey,
+): Entry[] {
+	const [primaryType, secondaryType] = ENTRY_TYPES_BY_KEY[key];
+	return entries.filter(({ type }) => type === primaryType || type === secondaryType);
 }
 
 /** Reduces the log to a summary. Entries dated after `today` count toward nothing. */
 export function summarizeLog(entries: readonly LogEntryDraft[], today: CalendarDate): LogSummary {
-	const { entriesByKey, latestEntryDate, nextEntryDate } = groupEntries(entries, today);
+	const sortedEntries = sortNewestFirst(entries);
+	const pastEntries = sortedEntries.filter((entry) => entry.date <= today);
+	const futureCount = sortedEntries.length - pastEntries.length;
+	const landingEntries = selectItemEntries(pastEntries, "day");
+	const anchorEntries = pastEntries.filter((entry) => isAnchorKey(entry.type));
 	return {
-		latestEntryDate,
-		nextEntryDate,
-		night: summarizeLandings(entriesByKey.night),
-		day: summarizeLandings(entriesByKey.day),
-		hasDayLanding: entriesByKey.day.some((entry) => entry.type === "day" && entry.count > 0),
-		ifr: summarizeInstrument(entriesByKey.ifr),
-		medical: summarizeAnchor(entriesByKey.medical),
-		review: summarizeAnchor(entriesByKey.review),
-		refresher: summarizeAnchor(entriesByKey.refresher),
+		latestEntryDate: pastEntries[0]?.date ?? null,
+		nextEntryDate: sortedEntries[futureCount - 1]?.date ?? null,
+		night: summarizeLandings(selectItemEntries(landingEntries, "night")),
+		day: summarizeLandings(landingEntries),
+		hasDayLanding: landingEntries.some((entry) => entry.type === "day" && entry.count > 0),
+		ifr: summarizeInstrument(selectItemEntries(pastEntries, "ifr")),
+		medical: summarizeAnchor(selectItemEntries(anchorEntries, "medical")),
+		review: summarizeAnchor(selectItemEntries(anchorEntries, "review")),
+		refresher: summarizeAnchor(selectItemEntries(anchorEntries, "refresher")),
 	};
 }
 
