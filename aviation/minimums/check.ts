@@ -64,7 +64,7 @@ function checkCrosswind(
 ): MinimumsItem {
 	const value = getWorstCrosswind(activeRunway, wind);
 	const isFailing = value !== null && value.crosswindKt > limit;
-	const isUnknown = wind === null || wind.directionDeg === null || wind.isIncomplete === true;
+	const isUnknown = value === null || wind?.isIncomplete === true;
 	return { key: "crosswind", state: getState(isFailing, isUnknown), value, limit };
 }
 

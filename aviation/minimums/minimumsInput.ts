@@ -10,9 +10,9 @@ function parseTypedNumber(field: MinimumsField, input: string): number {
 		.replace("½", " 1/2")
 		.replace("¾", " 3/4")
 		.trim();
-	// Only a ceiling reaches the thousands, so a visibility of "2.500" is a decimal.
-	if (field === "ceilingFt" && /^[1-9]\d?[,.'\s]\d{3}$/.test(text)) {
-		return Number(text.replace(/\D/, ""));
+	// A ceiling's separator only groups thousands: "3,00" is a slip, not 3 ft.
+	if (field === "ceilingFt") {
+		return /^(\d+|[1-9]\d?[,.'\s]\d{3})$/.test(text) ? Number(text.replace(/\D/, "")) : NaN;
 	}
 	if (/^(\d+[.,]?\d*|[.,]\d+)$/.test(text)) return Number(text.replace(",", "."));
 

@@ -133,13 +133,12 @@ export function getWorstCrosswind(
 	activeRunway: ActiveRunway | null,
 	wind: Wind | null,
 ): WorstCrosswind | null {
-	if (wind === null) return null;
+	if (wind === null || wind.directionDeg === null) return null;
 	const speedKt = wind.gustKt ?? wind.speedKt;
 	const isGust = wind.gustKt !== null;
 	const headingDeg = activeRunway?.end.headingTrueDeg ?? null;
 	if (wind.directionDeg === "VRB") return { crosswindKt: speedKt, isGust, basis: "variable" };
 	if (headingDeg === null) return { crosswindKt: speedKt, isGust, basis: "noRunway" };
-	if (wind.directionDeg === null) return null;
 
 	const rangeDirections = wind.range ? getPeakDirections(wind.range, headingDeg) : [];
 	const crosswinds = [wind.directionDeg, ...rangeDirections].map((directionDeg) =>

@@ -6,6 +6,8 @@ export type ServiceRecord = Record<string, unknown>;
 
 const MAX_RAW_LENGTH = 4000;
 const MAX_EPOCH_SECONDS = 2 ** 33;
+/** What rules out a plain split on spaces. "3000-RA" is two groups with the space left out. */
+const IRREGULAR_SPACING = ["  ", "\n", "\t", "=", "0-", "0+", "9-", "9+"];
 
 export function isServiceRecord(value: unknown): value is ServiceRecord {
 	return typeof value === "object" && value !== null;
@@ -36,5 +38,6 @@ export function readRawText(value: unknown): string | null {
 export function splitGroups(raw: string): string[] {
 	const remarksIndex = raw.indexOf("RMK");
 	const body = remarksIndex < 0 ? raw : raw.slice(0, remarksIndex);
-	return body.match(/[^\s=]+/g) ?? [];
+	if (!IRREGULAR_SPACING.some((text) => body.includes(text))) return body.trim().split(" ");
+	return body.replace(/(\d)(?=[-+])/g, "$1 ").match(/[^\s=]+/g) ?? [];
 }

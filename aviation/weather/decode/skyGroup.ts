@@ -5,9 +5,10 @@ export const UNKNOWN_SKY: Sky = { ceilingFt: null, cloudLayers: [] };
 const CLEAR_SKY: Sky = { ceilingFt: "none", cloudLayers: [] };
 const NO_LOW_CLOUD: Sky = { ...CLEAR_SKY, mayHaveHighCloud: true };
 
+const LAYER_COVERS = ["FEW", "SCT", "BKN", "OVC"];
 const LAYER_PATTERN = /^(FEW|SCT|BKN|OVC|VV)(\d{3}(?!\d))?/;
 const NO_CLOUD_PATTERN = /^(?:CLR|SKC|NCD|NSC|CAVOK)$/;
-// A layer whose amount the sensor omitted (///015, //////CB) or the observer mistyped (BNK008).
+// A layer whose amount the sensor omitted (///015, //////CB) or the observer mistyped (BKM008).
 const UNKNOWN_COVER_PATTERN =
 	/^(?:(?:\/{3}|[A-Z0][A-Z]{2})\d{3}(?:CB|TCU|\/{3})?|\/{3,}(?:CB|TCU)|\/{6,})$/;
 
@@ -28,7 +29,7 @@ export function addCloudLayer(sky: Sky | undefined, cover: unknown, baseFt: numb
 		case "OVC":
 		case "VV": {
 			const layer: CloudLayer = { cover, baseFt };
-			const layers = [...cloudLayers, layer];
+			const layers = sky ? [...cloudLayers, layer] : [layer];
 			// An unknown ceiling stays unknown: later layers lie above it.
 			const affectsCeiling = ceilingFt !== null && isCeilingLayer(layer);
 			return {
@@ -47,5 +48,10 @@ export function applySkyGroup(sky: Sky | undefined, group: string): Sky | undefi
 	const match = LAYER_PATTERN.exec(group);
 	if (match) return addCloudLayer(sky, match[1], match[2] ? Number(match[2]) * 100 : null);
 	if (NO_CLOUD_PATTERN.test(group)) return addCloudLayer(sky, group, null);
-	return UNKNOWN_COVER_PATTERN.test(group) ? addCloudLayer(sky, null, null) : undefined;
+	if (!UNKNOWN_COVER_PATTERN.test(group)) return undefined;
+	// Transposed letters (STC040) still identify the amount.
+	const cover = LAYER_COVERS.find((code) =>
+		[...code].every((letter) => group.slice(0, 3).includes(letter)),
+	);
+	return addCloudLayer(sky, cover, cover ? Number(group.slice(3, 6)) * 100 : null);
 }

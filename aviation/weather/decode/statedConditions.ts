@@ -17,6 +17,7 @@ const WEATHER_PATTERN =
 
 /** Extracts weather codes, including those joined as in "-RA/BR" or "+TSRA(SHRA)". */
 export function parseWeatherCodes(text: string): string[] {
+	if (WEATHER_PATTERN.test(text)) return [text];
 	return text.match(/[-+]?[A-Z]+/g)?.filter((code) => WEATHER_PATTERN.test(code)) ?? [];
 }
 
@@ -59,11 +60,13 @@ export function parseStatedConditions(groups: readonly string[]): StatedConditio
 	const stated: StatedConditions = {};
 	let previousGroup = "";
 	for (const group of groups) {
+		// Testing the first character spares most groups the patterns of the other kinds.
+		const initial = group[0] ?? "";
+		const isNumeric =
+			initial <= "9" || initial === "V" || initial === "P" || initial === "M" || initial === "E";
 		const isRead =
-			readWind(stated, group) ||
-			readVisibility(stated, group, previousGroup) ||
-			readSky(stated, group);
-		if (!isRead) readWeather(stated, group);
+			isNumeric && (readWind(stated, group) || readVisibility(stated, group, previousGroup));
+		if (!isRead && !readSky(stated, group)) readWeather(stated, group);
 		previousGroup = group;
 	}
 	return stated;

@@ -10,10 +10,10 @@ import {
 	splitGroups,
 	type ServiceRecord,
 } from "./fields";
-import { fillUnstated, type StatedConditions } from "./statedConditions";
+import type { StatedConditions } from "./statedConditions";
 import { resolvePeriods, type PeriodDraft } from "./tafPeriods";
 import { parseRawPeriods } from "./tafRawPeriods";
-import { readServiceConditions, readServiceTiming } from "./tafServicePeriod";
+import { fillFromService, readServiceTiming } from "./tafServicePeriod";
 
 /** Offices release a TAF up to an hour before the issue time that it bears. */
 const MAX_ISSUE_LEAD_MS = HOUR_MS;
@@ -34,10 +34,9 @@ function findRawDraft(rawDrafts: readonly PeriodDraft[], draft: PeriodDraft) {
 }
 
 function combineConditions(record: ServiceRecord, rawDraft?: PeriodDraft): StatedConditions {
-	if (!rawDraft) return readServiceConditions(record);
 	// The service's BECMG has inherited from its own decoding, which may lack the ceiling.
-	if (rawDraft.changeType === "BECMG") return rawDraft.stated;
-	return fillUnstated(rawDraft.stated, readServiceConditions(record));
+	if (rawDraft?.changeType === "BECMG") return rawDraft.stated;
+	return fillFromService(rawDraft?.stated ?? {}, record);
 }
 
 function statesAnything({ stated }: PeriodDraft): boolean {
@@ -59,7 +58,7 @@ function combineDrafts(forecasts: unknown, rawDrafts: readonly PeriodDraft[]): P
 		draft.stated = combineConditions(record, rawDraft);
 		drafts.push(draft);
 	}
-	return [...drafts, ...unmatched.filter(statesAnything)];
+	return drafts.concat(unmatched.filter(statesAnything));
 }
 
 /** Returns null without a text or a validity, or when the TAF is dated in the future. */

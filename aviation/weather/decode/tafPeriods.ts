@@ -1,5 +1,5 @@
 import { getMaxCeilingFt, MAX_MVFR_CEILING_FT, MAX_MVFR_VISIBILITY_SM } from "../category";
-import { isTemporary } from "../forecast";
+import { isTemporary, type TimeSpan } from "../forecast";
 import { findMaxBy } from "../ranking";
 import type { Conditions, TafPeriod } from "../types";
 import { fillUnstated, resolveConditions, type StatedConditions } from "./statedConditions";
@@ -26,13 +26,21 @@ function scoreWind({ wind }: Conditions): number {
 	return wind ? (wind.gustKt ?? wind.speedKt) : Infinity;
 }
 
-function getWorstValues(periods: readonly TafPeriod[]): StatedConditions {
-	return {
-		wind: findMaxBy(periods, scoreWind)?.wind,
-		visibility: findMaxBy(periods, scoreVisibility)?.visibility,
-		sky: findMaxBy(periods, scoreSky),
-		weatherCodes: [...new Set(periods.flatMap((period) => period.weatherCodes))],
-	};
+/** Fills each unsaid value with the worst among the prevailing periods that `draft` spans. */
+function inheritWorstValues(
+	draft: PeriodDraft,
+	prevailing: readonly TafPeriod[],
+): StatedConditions {
+	const spanned = prevailing.filter(
+		({ startsAt, endsAt }) => startsAt < draft.endsAt && endsAt > draft.startsAt,
+	);
+	const {
+		wind = findMaxBy(spanned, scoreWind)?.wind,
+		visibility = findMaxBy(spanned, scoreVisibility)?.visibility,
+		sky = findMaxBy(spanned, scoreSky),
+		weatherCodes = [...new Set(spanned.flatMap((period) => period.weatherCodes))],
+	} = draft.stated;
+	return { wind, visibility, sky, weatherCodes };
 }
 
 function createPeriod(draft: PeriodDraft, stated: StatedConditions): TafPeriod {
@@ -56,36 +64,37 @@ function resolvePrevailing(sortedDrafts: readonly PeriodDraft[]): TafPeriod[] {
 			: draft.stated;
 		const period = createPeriod(draft, stated);
 		if (isGradual) period.transitionFrom = resolveConditions(previousStated);
-		const previous = periods.at(-1);
-		if (previous) previous.endsAt = Math.min(previous.endsAt, period.startsAt);
+		// A change group misdated before the initial period does not end it: both then count.
+		for (const earlier of periods) {
+			if (earlier.startsAt <= period.startsAt && earlier.endsAt > period.startsAt) {
+				earlier.endsAt = period.startsAt;
+			}
+		}
 		periods.push(period);
 		previousStated = stated;
 	}
 	return periods;
 }
 
-function hasDuration({ startsAt, endsAt }: TafPeriod): boolean {
+function hasDuration({ startsAt, endsAt }: TimeSpan): boolean {
 	return endsAt > startsAt;
 }
 
-function compareByStart(first: { startsAt: number }, second: { startsAt: number }): number {
-	return first.startsAt - second.startsAt;
+/** The initial period comes first, even when a change group is misdated before it. */
+function compareDrafts(first: PeriodDraft, second: PeriodDraft): number {
+	if (first.changeType === second.changeType) return first.startsAt - second.startsAt;
+	if (first.changeType === "BASE") return -1;
+	return second.changeType === "BASE" ? 1 : first.startsAt - second.startsAt;
 }
 
 /** Applies inheritance, drops periods without duration and sorts by start, prevailing first. */
 export function resolvePeriods(drafts: readonly PeriodDraft[]): TafPeriod[] {
-	const initial = drafts.filter(({ changeType }) => changeType === "BASE");
-	const changes = drafts.filter(({ changeType }) => changeType === "FM" || changeType === "BECMG");
-	const prevailing = resolvePrevailing([
-		...initial.sort(compareByStart),
-		...changes.sort(compareByStart),
-	]).filter(hasDuration);
-
-	const temporary = drafts.filter(isTemporary).map((draft) => {
-		const spanned = prevailing.filter(
-			({ startsAt, endsAt }) => startsAt < draft.endsAt && endsAt > draft.startsAt,
-		);
-		return createPeriod(draft, fillUnstated(draft.stated, getWorstValues(spanned)));
-	});
-	return [...prevailing, ...temporary.filter(hasDuration)].sort(compareByStart);
+	const sortedDrafts = [...drafts].sort(compareDrafts);
+	const prevailing = resolvePrevailing(sortedDrafts.filter((draft) => !isTemporary(draft))).filter(
+		hasDuration,
+	);
+	const temporary = sortedDrafts
+		.filter((draft) => isTemporary(draft) && hasDuration(draft))
+		.map((draft) => createPeriod(draft, inheritWorstValues(draft, prevailing)));
+	return prevailing.concat(temporary).sort((first, second) => first.startsAt - second.startsAt);
 }

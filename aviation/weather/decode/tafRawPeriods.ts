@@ -5,83 +5,98 @@ import type { PeriodDraft } from "./tafPeriods";
 
 const CHANGE_PATTERN = /^(?:FM\d*|BECMG|TEMPO|INTER|PROB\d\d)$/;
 const SPAN_PATTERN = /^\d{4}\/\d{4}$/;
-const TEMPORARY_KEYWORDS = ["TEMPO", "INTER"];
+const TIME_PATTERN = /^\d{6}$/;
+
+/** Comparing the second letter first spares nearly every other group the pattern. */
+function isChangeKeyword(group: string): boolean {
+	const letter = group[1];
+	return (
+		(letter === "M" || letter === "E" || letter === "N" || letter === "R") &&
+		CHANGE_PATTERN.test(group)
+	);
+}
+
+function isTemporaryKeyword(group: string | undefined): boolean {
+	return group === "TEMPO" || group === "INTER";
+}
 
 /** Splits a TAF's groups before each change group. "PROB30 TEMPO" opens a single one. */
 export function splitChangeGroups(groups: readonly string[]): string[][] {
 	let section: string[] = [];
 	const sections = [section];
 	for (const group of groups) {
-		if (CHANGE_PATTERN.test(group)) {
-			const continuesProb =
-				TEMPORARY_KEYWORDS.includes(group) && section.at(-1)?.startsWith("PROB");
-			if (!continuesProb) {
-				section = [];
-				sections.push(section);
-			}
+		if (
+			isChangeKeyword(group) &&
+			!(isTemporaryKeyword(group) && section.at(-1)?.startsWith("PROB"))
+		) {
+			section = [];
+			sections.push(section);
 		}
 		section.push(group);
 	}
 	return sections;
 }
 
-/** Resolves "DDHH" or "DDHHMM" in the month that puts it nearest to `reference`. */
-function resolveDayAndTime(digits: string, reference: Date): Timestamp {
-	const day = Number(digits.slice(0, 2));
+/** Resolves the number DDHHMM in the month that puts it nearest to `reference`. */
+function resolveDayAndTime(dayAndTime: number, reference: Date): Timestamp {
+	const minute = dayAndTime % 100;
+	const hour = ((dayAndTime - minute) / 100) % 100;
+	const day = Math.floor(dayAndTime / 10_000);
 	const month = reference.getUTCMonth() + Math.round((reference.getUTCDate() - day) / 30);
-	const hour = Number(digits.slice(2, 4));
-	return Date.UTC(reference.getUTCFullYear(), month, day, hour, Number(digits.slice(4)));
+	return Date.UTC(reference.getUTCFullYear(), month, day, hour, minute);
 }
 
-/** Returns null when the group's time is unreadable. */
-function parseChangeGroup(section: readonly string[], validity: TimeSpan): PeriodDraft | null {
+/** A period that spans `validity`, until a change group's keyword and time narrow it. */
+function createDraft(conditionGroups: readonly string[], validity: TimeSpan): PeriodDraft {
+	return {
+		changeType: "BASE",
+		startsAt: validity.startsAt,
+		endsAt: validity.endsAt,
+		transitionEndsAt: null,
+		probabilityPercent: null,
+		stated: parseStatedConditions(conditionGroups),
+	};
+}
+
+/** Parses "FM072200 …" or "FM 072200 …". Returns null when the time is unreadable. */
+function parseFromGroup(section: readonly string[], validity: TimeSpan, reference: Date) {
+	const isSplit = section[0] === "FM";
+	const time = (isSplit ? section[1] : section[0]?.slice(2)) ?? "";
+	if (!TIME_PATTERN.test(time)) return null;
+	const draft = createDraft(section.slice(isSplit ? 2 : 1), validity);
+	draft.changeType = "FM";
+	draft.startsAt = resolveDayAndTime(Number(time), reference);
+	return draft;
+}
+
+/** Parses a BECMG, TEMPO, INTER or PROB group. Returns null when its span is unreadable. */
+function parseSpanGroup(section: readonly string[], validity: TimeSpan, reference: Date) {
 	const keyword = section[0] ?? "";
-	const nextGroup = section[1] ?? "";
-	const reference = new Date(validity.startsAt);
-
-	if (keyword.startsWith("FM")) {
-		const digits = keyword === "FM" ? nextGroup : keyword.slice(2);
-		if (!/^\d{6}$/.test(digits)) return null;
-		return {
-			changeType: "FM",
-			startsAt: resolveDayAndTime(digits, reference),
-			endsAt: validity.endsAt,
-			transitionEndsAt: null,
-			probabilityPercent: null,
-			stated: parseStatedConditions(section.slice(1)),
-		};
-	}
-
-	const hasSecondKeyword = TEMPORARY_KEYWORDS.includes(nextGroup);
-	const spanIndex = hasSecondKeyword ? 2 : 1;
+	const spanIndex = isTemporaryKeyword(section[1]) ? 2 : 1;
 	const span = section[spanIndex] ?? "";
 	if (!SPAN_PATTERN.test(span)) return null;
-	const isProbable = keyword.startsWith("PROB");
-	const draft: PeriodDraft = {
-		changeType: isProbable && !hasSecondKeyword ? "PROB" : "TEMPO",
-		startsAt: resolveDayAndTime(span.slice(0, 4), reference),
-		endsAt: resolveDayAndTime(span.slice(5), reference),
-		transitionEndsAt: null,
-		probabilityPercent: isProbable ? Number(keyword.slice(4)) : null,
-		stated: parseStatedConditions(section.slice(spanIndex + 1)),
-	};
-	if (keyword !== "BECMG") return draft;
-	return { ...draft, changeType: "BECMG", endsAt: validity.endsAt, transitionEndsAt: draft.endsAt };
+	const draft = createDraft(section.slice(spanIndex + 1), validity);
+	draft.startsAt = resolveDayAndTime(Number(span.slice(0, 4)) * 100, reference);
+	const spanEndsAt = resolveDayAndTime(Number(span.slice(5)) * 100, reference);
+	if (keyword === "BECMG") {
+		draft.changeType = "BECMG";
+		draft.transitionEndsAt = spanEndsAt;
+	} else {
+		draft.changeType = isTemporaryKeyword(section[spanIndex - 1]) ? "TEMPO" : "PROB";
+		draft.endsAt = spanEndsAt;
+		if (!isTemporaryKeyword(keyword)) draft.probabilityPercent = Number(keyword.slice(4));
+	}
+	return draft;
 }
 
 /** Parses the groups after a TAF's station id. Prevailing periods run to the end of `validity`. */
 export function parseRawPeriods(groups: readonly string[], validity: TimeSpan): PeriodDraft[] {
+	const reference = new Date(validity.startsAt);
 	return splitChangeGroups(groups)
-		.map((section, index): PeriodDraft | null => {
-			if (index > 0) return parseChangeGroup(section, validity);
-			return {
-				changeType: "BASE",
-				startsAt: validity.startsAt,
-				endsAt: validity.endsAt,
-				transitionEndsAt: null,
-				probabilityPercent: null,
-				stated: parseStatedConditions(section),
-			};
+		.map((section, index) => {
+			if (index === 0) return createDraft(section, validity);
+			const parseGroup = section[0]?.startsWith("FM") ? parseFromGroup : parseSpanGroup;
+			return parseGroup(section, validity, reference);
 		})
 		.filter((draft) => draft !== null);
 }

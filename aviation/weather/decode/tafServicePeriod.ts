@@ -1,4 +1,4 @@
-import type { Sky, TafPeriod, Visibility } from "../types";
+import type { Sky, TafPeriod, Visibility, Wind } from "../types";
 import { isServiceRecord, readEpochSeconds, readNumber, type ServiceRecord } from "./fields";
 import { addCloudLayer } from "./skyGroup";
 import { parseWeatherCodes, type StatedConditions } from "./statedConditions";
@@ -17,6 +17,14 @@ function readChangeType(value: unknown): TafPeriod["changeType"] | null {
 	return value === "FM" || value === "BECMG" || value === "TEMPO" || value === "PROB"
 		? value
 		: null;
+}
+
+function readWind({ wdir, wspd, wgst }: ServiceRecord): Wind | null | undefined {
+	return isUnsaid(wspd) ? undefined : createWind(wdir, wspd, wgst);
+}
+
+function readWeatherCodes(value: unknown): string[] | undefined {
+	return typeof value === "string" && value !== "" ? parseWeatherCodes(value) : undefined;
 }
 
 function readVisibility(value: unknown): Visibility | null | undefined {
@@ -38,16 +46,16 @@ function readSky({ clouds, vertVis }: ServiceRecord): Sky | undefined {
 	}, undefined);
 }
 
-/** The service's own decoding of one `fcsts` entry. */
-export function readServiceConditions(record: ServiceRecord): StatedConditions {
-	const { wdir, wspd, wgst, visib, wxString } = record;
-	return {
-		wind: isUnsaid(wspd) ? undefined : createWind(wdir, wspd, wgst),
-		visibility: readVisibility(visib),
-		sky: readSky(record),
-		weatherCodes:
-			typeof wxString === "string" && wxString !== "" ? parseWeatherCodes(wxString) : undefined,
-	};
+/** Fills what `stated` leaves unsaid from the service's own decoding of one `fcsts` entry. */
+export function fillFromService(stated: StatedConditions, record: ServiceRecord): StatedConditions {
+	// A default is evaluated only for an unsaid value, so most fields are never decoded twice.
+	const {
+		wind = readWind(record),
+		visibility = readVisibility(record.visib),
+		sky = readSky(record),
+		weatherCodes = readWeatherCodes(record.wxString),
+	} = stated;
+	return { wind, visibility, sky, weatherCodes };
 }
 
 /** Reads the type and times of one `fcsts` entry. Returns null when they are unreadable. */

@@ -25,7 +25,7 @@ export function createWind(direction: unknown, speed: unknown, gust: unknown): W
 export function parseWindGroup(group: string): Wind | null | undefined {
 	const match = WIND_PATTERN.exec(group);
 	if (!match) return undefined;
-	const [, direction, speed, gust, unit] = match;
+	const { 1: direction, 2: speed, 3: gust, 4: unit } = match;
 	const knotsPerUnit = KNOTS_PER_UNIT[unit as keyof typeof KNOTS_PER_UNIT];
 	return createWind(
 		direction === "VRB" ? direction : Number(direction),
@@ -36,7 +36,7 @@ export function parseWindGroup(group: string): Wind | null | undefined {
 
 /** Adds a group such as "310V040" to `wind`. Returns undefined for any other kind of group. */
 export function applyWindRange(wind: Wind, group: string): Wind | undefined {
-	const match = RANGE_PATTERN.exec(group);
+	const match = group[3] === "V" && RANGE_PATTERN.exec(group);
 	if (!match) return undefined;
 	const fromDeg = Number(match[1]);
 	const toDeg = Number(match[2]);

@@ -43,7 +43,9 @@ export function formatInlineSummary(
 	{ wind, visibility }: Conditions,
 	options: WindOptions,
 ): string {
-	const windText = formatCompactWind(wind, options).replace(/[° ]/g, "");
+	const windText = formatCompactWind(wind, options)
+		.replace(/ (?=\d(?!\d))/, "0")
+		.replace(/[° ]/g, "");
 	return `${windText} ${formatVisibility(visibility).replace(" SM", "SM")}`;
 }
 
