@@ -1,0 +1,71 @@
+import Papa from "papaparse";
+
+/** Characters parsed at a time. A row that spans several lines must fit in one window. */
+export const WINDOW_LENGTH = 32 * 1024;
+
+export interface CsvRow {
+	cells: string[];
+	lineNumber: number;
+	/** Index in the text of the first character after the row. */
+	endOffset: number;
+	/** The row is not valid CSV, so `cells` is its first line split at every delimiter. */
+	isMalformed: boolean;
+}
+
+type UnnumberedRow = Omit<CsvRow, "lineNumber">;
+
+interface Dialect {
+	delimiter: string;
+	newline: "\r" | "\n";
+}
+
+/** Returns the complete, well-formed rows at the start of the window at `offset`. */
+function parseWindow(text: string, offset: number, dialect: Dialect): UnnumberedRow[] {
+	const windowEnd = offset + WINDOW_LENGTH;
+	const rows: UnnumberedRow[] = [];
+	Papa.parse<string[]>(text.slice(offset, windowEnd), {
+		...dialect,
+		step: ({ data: cells, errors, meta }, parser) => {
+			const endOffset = offset + meta.cursor;
+			const isCutOff = endOffset === windowEnd && windowEnd < text.length;
+			if (errors.length > 0 || isCutOff) return parser.abort();
+			// Splitting at LF accepts mixed line endings, but leaves a CR on an unquoted last cell.
+			if (text.endsWith("\r\n", endOffset) && !text.endsWith('"\r\n', endOffset)) {
+				cells.push(cells.pop()!.replace(/\r$/, ""));
+			}
+			rows.push({ cells, endOffset, isMalformed: false });
+		},
+	});
+	return rows;
+}
+
+/** Confines a stray quotation mark to its own line, where a parser would swallow later rows. */
+function splitMalformedLine(text: string, offset: number, dialect: Dialect): UnnumberedRow {
+	const newlineIndex = text.indexOf(dialect.newline, offset);
+	const endOffset = newlineIndex === -1 ? text.length : newlineIndex + 1;
+	const line = text.slice(offset, Math.min(endOffset, offset + WINDOW_LENGTH));
+	return { cells: line.split(dialect.delimiter), endOffset, isMalformed: true };
+}
+
+/** Lazily yields every row of `text`, including empty ones. */
+export function* iterateCsvRows(text: string, delimiter: string): Generator<CsvRow> {
+	const firstLineBreak = /\r*\n|\r/.exec(text.slice(0, WINDOW_LENGTH))?.[0];
+	const dialect: Dialect = { delimiter, newline: firstLineBreak === "\r" ? "\r" : "\n" };
+	let offset = 0;
+	let lineNumber = 1;
+	let newlineIndex = text.indexOf(dialect.newline);
+	while (offset < text.length) {
+		// Papa Parse drops a leading byte-order mark without counting it in `meta.cursor`.
+		while (text[offset] === Papa.BYTE_ORDER_MARK) offset++;
+		const rows = parseWindow(text, offset, dialect);
+		if (rows.length === 0) rows.push(splitMalformedLine(text, offset, dialect));
+		for (const { cells, endOffset, isMalformed } of rows) {
+			yield { cells, lineNumber, endOffset, isMalformed };
+			offset = endOffset;
+			while (newlineIndex !== -1 && newlineIndex < endOffset) {
+				lineNumber++;
+				newlineIndex = text.indexOf(dialect.newline, newlineIndex + 1);
+			}
+		}
+	}
+}
