@@ -14,7 +14,7 @@ export function isCeilingLayer({ cover }: CloudLayer): boolean {
 }
 
 /** The lowest ceiling layer of known height. An unknown ceiling is at or below it. */
-export function getLowestCeilingBaseFt(cloudLayers: readonly CloudLayer[]): number | null {
+function getLowestCeilingBaseFt(cloudLayers: readonly CloudLayer[]): number | null {
 	let lowestFt: number | null = null;
 	for (const layer of cloudLayers) {
 		if (layer.baseFt === null || !isCeilingLayer(layer)) continue;

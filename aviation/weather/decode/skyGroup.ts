@@ -1,4 +1,4 @@
-import { getLowestCeilingBaseFt, isCeilingLayer } from "../category";
+import { isCeilingLayer } from "../category";
 import type { CloudLayer, Sky } from "../types";
 
 export const UNKNOWN_SKY: Sky = { ceilingFt: null, cloudLayers: [] };
@@ -11,6 +11,12 @@ const NO_CLOUD_PATTERN = /^(?:CLR|SKC|NCD|NSC|CAVOK)$/;
 // A layer whose amount the sensor omitted (///015, //////CB) or the observer mistyped (BKM008).
 const UNKNOWN_COVER_PATTERN =
 	/^(?:(?:\/{3}|[A-Z0][A-Z]{2})\d{3}(?:CB|TCU|\/{3})?|\/{3,}(?:CB|TCU)|\/{6,})$/;
+
+/** The first ceiling layer decides whether the ceiling is known: later layers lie above it. */
+function lowerCeiling(ceilingFt: Sky["ceilingFt"], baseFt: number | null): Sky["ceilingFt"] {
+	if (ceilingFt === "none") return baseFt;
+	return ceilingFt === null || baseFt === null ? ceilingFt : Math.min(ceilingFt, baseFt);
+}
 
 /** Returns `sky` with one more layer. Layers must be added in the order of the report. */
 export function addCloudLayer(sky: Sky | undefined, cover: unknown, baseFt: number | null): Sky {
@@ -29,12 +35,9 @@ export function addCloudLayer(sky: Sky | undefined, cover: unknown, baseFt: numb
 		case "OVC":
 		case "VV": {
 			const layer: CloudLayer = { cover, baseFt };
-			const layers = sky ? [...cloudLayers, layer] : [layer];
-			// An unknown ceiling stays unknown: later layers lie above it.
-			const affectsCeiling = ceilingFt !== null && isCeilingLayer(layer);
 			return {
-				ceilingFt: affectsCeiling ? getLowestCeilingBaseFt(layers) : ceilingFt,
-				cloudLayers: layers,
+				ceilingFt: isCeilingLayer(layer) ? lowerCeiling(ceilingFt, baseFt) : ceilingFt,
+				cloudLayers: [...cloudLayers, layer],
 			};
 		}
 		default:

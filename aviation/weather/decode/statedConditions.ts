@@ -51,8 +51,14 @@ function readSky(stated: StatedConditions, group: string): boolean {
 function readWeather(stated: StatedConditions, group: string): void {
 	const codes = parseWeatherCodes(group);
 	if (codes.length > 0 || group === "NSW") {
-		stated.weatherCodes = [...(stated.weatherCodes ?? []), ...codes];
+		stated.weatherCodes = stated.weatherCodes?.concat(codes) ?? codes;
 	}
+}
+
+/** Both start with a digit, a slash or a prefix (VRB, P, M, E), which is cheaper to test. */
+function mayBeWindOrVisibility(group: string): boolean {
+	const initial = group[0] ?? "";
+	return initial <= "9" || initial === "V" || initial === "P" || initial === "M" || initial === "E";
 }
 
 /** Parses the wind, visibility, sky and weather groups among `groups` and skips all others. */
@@ -60,12 +66,9 @@ export function parseStatedConditions(groups: readonly string[]): StatedConditio
 	const stated: StatedConditions = {};
 	let previousGroup = "";
 	for (const group of groups) {
-		// Testing the first character spares most groups the patterns of the other kinds.
-		const initial = group[0] ?? "";
-		const isNumeric =
-			initial <= "9" || initial === "V" || initial === "P" || initial === "M" || initial === "E";
 		const isRead =
-			isNumeric && (readWind(stated, group) || readVisibility(stated, group, previousGroup));
+			mayBeWindOrVisibility(group) &&
+			(readWind(stated, group) || readVisibility(stated, group, previousGroup));
 		if (!isRead && !readSky(stated, group)) readWeather(stated, group);
 		previousGroup = group;
 	}
@@ -92,14 +95,13 @@ export function resolveConditions({
 	sky = UNKNOWN_SKY,
 	weatherCodes = [],
 }: StatedConditions): Conditions {
-	const conditions: Conditions = {
+	return {
 		wind,
 		visibility,
 		ceilingFt: sky.ceilingFt,
 		cloudLayers: sky.cloudLayers,
+		mayHaveHighCloud: sky.mayHaveHighCloud,
 		weatherCodes,
 		category: getFlightCategory(sky, visibility),
 	};
-	if (sky.mayHaveHighCloud) conditions.mayHaveHighCloud = true;
-	return conditions;
 }

@@ -55,6 +55,21 @@ test("an unreadable value is not replaced by an inherited one", () => {
 	});
 });
 
+test.each([
+	["2701525KT", "wind"],
+	["/////KT", "wind"],
+	["////", "visibility"],
+])("%s in a change group leaves the %s unknown", (group, field) => {
+	expect(decodeLastPeriod(`27008KT P6SM SKC BECMG 0720/0722 ${group}`)[field]).toBeNull();
+});
+
+test("a change group misdated before the TAF does not hide the initial period", () => {
+	expect(decodeLastPeriod("27008KT 2SM OVC008 BECMG 0704/0706 P6SM SKC")).toMatchObject({
+		changeType: "BASE",
+		category: "IFR",
+	});
+});
+
 test.each(["NSW", "CAVOK"])("%s ends the inherited weather", (group) => {
 	expect(
 		decodeLastPeriod(`27008KT 3000 TSRA BKN010 BECMG 0720/0722 ${group}`).weatherCodes,

@@ -1,6 +1,5 @@
 import { HOUR_MS, type Timestamp } from "@/utils/time";
 import { isTemporary } from "../forecast";
-import { findMaxBy } from "../ranking";
 import type { Taf } from "../types";
 import {
 	isServiceRecord,
@@ -18,19 +17,21 @@ import { fillFromService, readServiceTiming } from "./tafServicePeriod";
 /** Offices release a TAF up to an hour before the issue time that it bears. */
 const MAX_ISSUE_LEAD_MS = HOUR_MS;
 
-function findRawDraft(rawDrafts: readonly PeriodDraft[], draft: PeriodDraft) {
-	const candidates = rawDrafts.filter((rawDraft) => {
-		if (rawDraft.changeType === "BASE") return draft.changeType === "BASE";
-		if (rawDraft.startsAt !== draft.startsAt) return false;
-		return (
-			rawDraft.changeType === draft.changeType || (isTemporary(rawDraft) && isTemporary(draft))
+/** The index of the raw change group that the service decoded as `draft`, or -1. */
+function findRawIndex(rawDrafts: readonly PeriodDraft[], draft: PeriodDraft): number {
+	const { changeType, startsAt, endsAt, probabilityPercent } = draft;
+	if (!isTemporary(draft)) {
+		return rawDrafts.findIndex(
+			(raw) =>
+				raw.changeType === changeType && (changeType === "BASE" || raw.startsAt === startsAt),
 		);
-	});
-	return findMaxBy(
-		candidates,
-		({ endsAt, probabilityPercent }) =>
-			Number(endsAt === draft.endsAt) + Number(probabilityPercent === draft.probabilityPercent),
+	}
+	const hasSameStart = (raw: PeriodDraft) => raw.startsAt === startsAt && isTemporary(raw);
+	const exactIndex = rawDrafts.findIndex(
+		(raw) =>
+			raw.endsAt === endsAt && raw.probabilityPercent === probabilityPercent && hasSameStart(raw),
 	);
+	return exactIndex < 0 ? rawDrafts.findIndex(hasSameStart) : exactIndex;
 }
 
 function combineConditions(record: ServiceRecord, rawDraft?: PeriodDraft): StatedConditions {
@@ -50,11 +51,9 @@ function combineDrafts(forecasts: unknown, rawDrafts: readonly PeriodDraft[]): P
 	for (const record of Array.isArray(forecasts) ? forecasts.filter(isServiceRecord) : []) {
 		const draft = readServiceTiming(record);
 		if (!draft) continue;
-		const rawDraft = findRawDraft(unmatched, draft);
-		if (rawDraft) {
-			unmatched.splice(unmatched.indexOf(rawDraft), 1);
-			draft.transitionEndsAt ??= rawDraft.transitionEndsAt;
-		}
+		const rawIndex = findRawIndex(unmatched, draft);
+		const rawDraft = rawIndex < 0 ? undefined : unmatched.splice(rawIndex, 1)[0];
+		draft.transitionEndsAt ??= rawDraft?.transitionEndsAt ?? null;
 		draft.stated = combineConditions(record, rawDraft);
 		drafts.push(draft);
 	}

@@ -44,13 +44,21 @@ function inheritWorstValues(
 }
 
 function createPeriod(draft: PeriodDraft, stated: StatedConditions): TafPeriod {
+	// Fields are listed because an object spread is several times slower without a JIT compiler.
+	const conditions = resolveConditions(stated);
 	return {
 		changeType: draft.changeType,
 		startsAt: draft.startsAt,
 		endsAt: draft.endsAt,
 		transitionEndsAt: draft.transitionEndsAt,
 		probabilityPercent: draft.probabilityPercent,
-		...resolveConditions(stated),
+		wind: conditions.wind,
+		visibility: conditions.visibility,
+		ceilingFt: conditions.ceilingFt,
+		cloudLayers: conditions.cloudLayers,
+		mayHaveHighCloud: conditions.mayHaveHighCloud,
+		weatherCodes: conditions.weatherCodes,
+		category: conditions.category,
 	};
 }
 

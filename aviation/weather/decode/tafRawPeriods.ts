@@ -22,18 +22,16 @@ function isTemporaryKeyword(group: string | undefined): boolean {
 
 /** Splits a TAF's groups before each change group. "PROB30 TEMPO" opens a single one. */
 export function splitChangeGroups(groups: readonly string[]): string[][] {
-	let section: string[] = [];
-	const sections = [section];
-	for (const group of groups) {
-		if (
-			isChangeKeyword(group) &&
-			!(isTemporaryKeyword(group) && section.at(-1)?.startsWith("PROB"))
-		) {
-			section = [];
-			sections.push(section);
-		}
-		section.push(group);
+	const sections: string[][] = [];
+	let startIndex = 0;
+	for (let index = 0; index < groups.length; index++) {
+		const group = groups[index]!;
+		if (!isChangeKeyword(group)) continue;
+		if (isTemporaryKeyword(group) && groups[index - 1]?.startsWith("PROB")) continue;
+		sections.push(groups.slice(startIndex, index));
+		startIndex = index;
 	}
+	sections.push(groups.slice(startIndex));
 	return sections;
 }
 
@@ -56,6 +54,12 @@ function createDraft(conditionGroups: readonly string[], validity: TimeSpan): Pe
 		probabilityPercent: null,
 		stated: parseStatedConditions(conditionGroups),
 	};
+}
+
+/** Parses the conditions that follow the issue time and the validity. */
+function parseInitialGroups(section: readonly string[], validity: TimeSpan): PeriodDraft {
+	const hasFullHeader = SPAN_PATTERN.test(section[1] ?? "");
+	return createDraft(hasFullHeader ? section.slice(2) : section, validity);
 }
 
 /** Parses "FM072200 …" or "FM 072200 …". Returns null when the time is unreadable. */
@@ -94,7 +98,7 @@ export function parseRawPeriods(groups: readonly string[], validity: TimeSpan): 
 	const reference = new Date(validity.startsAt);
 	return splitChangeGroups(groups)
 		.map((section, index) => {
-			if (index === 0) return createDraft(section, validity);
+			if (index === 0) return parseInitialGroups(section, validity);
 			const parseGroup = section[0]?.startsWith("FM") ? parseFromGroup : parseSpanGroup;
 			return parseGroup(section, validity, reference);
 		})

@@ -32,7 +32,7 @@ function parseMiles(group: string, previousGroup: string): Visibility | null {
 	const hasWholePart = /^[MP]?\d$/.test(previousGroup);
 	const fractionMatch = FRACTION_PATTERN.exec(hasWholePart ? previousGroup + group : group);
 	if (!fractionMatch) return null;
-	const [, prefix, whole = "0", numerator, denominator] = fractionMatch;
+	const { 1: prefix, 2: whole = "0", 3: numerator, 4: denominator } = fractionMatch;
 	const fraction = Number(numerator) / Number(denominator);
 	return fraction < 1 ? createVisibility(Number(whole) + fraction, prefix) : null;
 }
@@ -48,6 +48,7 @@ export function parseVisibilityGroup(
 	if (group.endsWith("SM")) return parseMiles(group, previousGroup);
 	const metersMatch = METERS_PATTERN.exec(group);
 	if (metersMatch) return convertMeters(Number(metersMatch[1]));
+	if (group === "////") return null;
 	const kilometersMatch = KILOMETERS_PATTERN.exec(group);
 	return kilometersMatch ? convertMeters(Number(kilometersMatch[1]) * 1000) : undefined;
 }

@@ -3,6 +3,7 @@ import { readNumber } from "./fields";
 
 // An E prefix marks an estimate, and P a speed above the sensor's range.
 const WIND_PATTERN = /^E?(\d{3}|VRB|\/{3})P?(\d{2,3})(?:GP?(\d{2,3}|\/\/))?(KT|MPS|KMH)$/;
+const GARBLED_WIND_PATTERN = /^(?:VRB)?[\d/G]+(?:KTS?|MPS)$/;
 const RANGE_PATTERN = /^(\d{3})V(\d{3})$/;
 const KNOTS_PER_UNIT = { KT: 1, MPS: 3600 / 1852, KMH: 1000 / 1852 };
 const MAX_WIND_KT = 250;
@@ -21,10 +22,10 @@ export function createWind(direction: unknown, speed: unknown, gust: unknown): W
 	return isGustUnreadable ? { ...wind, isIncomplete: true } : wind;
 }
 
-/** Parses "27014G22KT". Returns undefined for any other kind of group. */
+/** Parses "27014G22KT". Returns null for an unreadable wind and undefined for any other kind of group. */
 export function parseWindGroup(group: string): Wind | null | undefined {
 	const match = WIND_PATTERN.exec(group);
-	if (!match) return undefined;
+	if (!match) return GARBLED_WIND_PATTERN.test(group) ? null : undefined;
 	const { 1: direction, 2: speed, 3: gust, 4: unit } = match;
 	const knotsPerUnit = KNOTS_PER_UNIT[unit as keyof typeof KNOTS_PER_UNIT];
 	return createWind(
