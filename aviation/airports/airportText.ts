@@ -19,15 +19,17 @@ export function formatShortName({ name }: Pick<Airport, "name">): string {
 	return shortName || name;
 }
 
+/** Returns "CO" for Colorado, and "" where pilots would not recognize the code. */
+export function formatRegion({ region, country }: Pick<Airport, "region" | "country">): string {
+	return COUNTRIES_WITH_FAMILIAR_REGIONS.includes(country) ? region : "";
+}
+
 /** Returns "Denver, CO, US" or "London, GB". */
-export function formatLocation({
-	municipality,
-	region,
-	country,
-}: Pick<Airport, "municipality" | "region" | "country">): string {
-	const town = municipality.replace(/\s*\(.*/, "");
-	const familiarRegion = COUNTRIES_WITH_FAMILIAR_REGIONS.includes(country) ? region : "";
-	return [town, familiarRegion, country].filter(Boolean).join(", ");
+export function formatLocation(
+	airport: Pick<Airport, "municipality" | "region" | "country">,
+): string {
+	const town = airport.municipality.replace(/\s*\(.*/, "");
+	return [town, formatRegion(airport), airport.country].filter(Boolean).join(", ");
 }
 
 /** Returns "4.2 NM" below 10 NM and "12 NM" from there on. */

@@ -13,6 +13,8 @@ const ASCII_BY_LETTER: Record<string, string> = {
 	þ: "th",
 	ə: "e",
 };
+/** V8 scans for a longer pattern with an algorithm that is three times slower on this text. */
+const MAX_SCAN_PATTERN_LENGTH = 6;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'`‘’ʻʼ]/g;
 
 /**
@@ -30,8 +32,13 @@ export function toSearchTerms(text: string): string[] {
 
 /** The first offset from `fromOffset` on at which a word starts with `prefix`, or -1. */
 export function findWordPrefix(text: string, prefix: string, fromOffset = 0): number {
-	let offset = text.indexOf(prefix, fromOffset);
-	// White space and common punctuation precede "0" in ASCII.
-	while (offset > 0 && text[offset - 1]! >= "0") offset = text.indexOf(prefix, offset + 1);
-	return offset;
+	const pattern = prefix.slice(0, MAX_SCAN_PATTERN_LENGTH);
+	let offset = text.indexOf(pattern, fromOffset);
+	while (offset >= 0) {
+		// White space and common punctuation precede "0" in ASCII.
+		const isWordStart = offset === 0 || text[offset - 1]! < "0";
+		if (isWordStart && text.startsWith(prefix, offset)) return offset;
+		offset = text.indexOf(pattern, offset + 1);
+	}
+	return -1;
 }

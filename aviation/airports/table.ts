@@ -12,14 +12,13 @@ export async function openAirportTable(
 ): Promise<AirportTable> {
 	const columns = await readColumns(assetBytes, onProgress);
 	const readAirports = (rows: number[]) => rows.map((row) => readAirport(columns, row));
+	const findByCode = (code: string) => readAirports(columns.codes.findRowsWithField(code));
 	return {
 		version: columns.manifest.version,
 		airportCount: columns.manifest.airportCount,
-		findByIdent(ident) {
-			const airportsWithCode = readAirports(columns.codes.findRowsWithField(ident));
-			return airportsWithCode.find((airport) => airport.ident === ident) ?? null;
-		},
-		findByStation: (station) => readAirports(columns.station.findRowsWithField(station)),
+		findByIdent: (ident) => findByCode(ident).find((airport) => airport.ident === ident) ?? null,
+		findByStation: (station) =>
+			findByCode(station).filter((airport) => airport.station === station),
 		searchAirports: (query, limit) => readAirports(searchRows(columns, query, limit)),
 		findNearest: (position, limit) => findNearestAirports(columns, position, limit),
 	};

@@ -35,6 +35,7 @@ export function listCodes(row: AirportRow): string[] {
 		row.gps_code,
 		row.iata_code,
 		row.local_code,
+		getStationId(row) ?? "",
 	];
 	return codes.filter((code) => code !== "");
 }

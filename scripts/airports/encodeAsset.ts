@@ -1,4 +1,4 @@
-import { deflateSync, strToU8, zipSync, type Zippable } from "fflate";
+import { strToU8, zipSync, type Zippable } from "fflate";
 import { appendChecksum } from "@/aviation/airports/asset/checksum";
 import {
 	COORDINATE_UNITS_PER_DEGREE,
@@ -11,18 +11,33 @@ import {
 	type Manifest,
 	type TextColumns,
 } from "@/aviation/airports/asset/format";
-import { findWordPrefix, toSearchTerms } from "@/aviation/airports/searchTerms";
+import { encodeWords } from "@/aviation/airports/asset/wordCoding";
+import { findWordPrefix } from "@/aviation/airports/searchTerms";
 import type { CalendarDate } from "@/utils/calendar";
 import type { AirportRecord } from "./airportRecords";
+import { listSearchTerms } from "./indexTerms";
 
-/** Inflating dominates the load time, so an entry that compresses worse than this is stored as is. */
-const MAX_COMPRESSION_RATIO = 0.42;
+/** Inflating dominates the load time, and these entries would shrink too little to justify it. */
+const UNCOMPRESSED_ENTRIES: readonly EntryName[] = [
+	"nameVocabulary",
+	"nameWordIndexes",
+	"codes",
+	"lat",
+	"lon",
+	"elevationFt",
+	"lowHeadingDeg",
+	"highHeadingDeg",
+	"lengthFt",
+];
 
 function mapValues<Key extends string, Input, Output>(
 	record: Record<Key, Input>,
-	transform: (value: Input) => Output,
+	transform: (value: Input, key: Key) => Output,
 ): Record<Key, Output> {
-	const entries = Object.entries<Input>(record).map(([key, value]) => [key, transform(value)]);
+	const entries = Object.entries<Input>(record).map(([key, value]) => [
+		key,
+		transform(value, key as Key),
+	]);
 	return Object.fromEntries(entries);
 }
 
@@ -33,13 +48,13 @@ function getCodeFields({ airport, codes }: AirportRecord): TextColumns["codes"] 
 	return [airport.ident, ...otherCodes];
 }
 
-function getNameFields({ airport, aliases }: AirportRecord): TextColumns["names"] {
-	const displayText = `${airport.name} ${airport.municipality}`;
-	// Pilots also type "O'Hare" as "o hare" and "U.S." as "us".
-	const respelledText = displayText.replace(/['’]/g, " ").replaceAll(".", "");
-	const terms = new Set(toSearchTerms(`${displayText} ${respelledText} ${aliases}`));
-	const extraTerms = [...terms].filter((term) => findWordPrefix(displayText, term) < 0);
-	return [airport.name, airport.municipality, extraTerms.join(" ")];
+function getNameFields(record: AirportRecord): TextColumns["names"] {
+	const { name, municipality } = record.airport;
+	const extraTerms = listSearchTerms(record).filter(
+		(term) => findWordPrefix(name, term) < 0 && findWordPrefix(municipality, term) < 0,
+	);
+	// The padding detaches words from the separators, so that names and towns share a vocabulary.
+	return [` ${name}`, ` ${municipality} `, extraTerms.join(" ")];
 }
 
 function collectDictionaryColumns(records: readonly AirportRecord[]): DictionaryValues {
@@ -53,6 +68,9 @@ function collectDictionaryColumns(records: readonly AirportRecord[]): Dictionary
 		isTowered: airports.map((airport) => airport.isTowered),
 		timeZoneId: airports.map((airport) => airport.timeZoneId),
 		codeIndex: records.map((record) => getCodeFields(record).indexOf(record.airport.code)),
+		stationIndex: records.map((record) =>
+			getCodeFields(record).indexOf(record.airport.station ?? ""),
+		),
 		runwayCount: airports.map((airport) => airport.runways.length),
 		lowIdent: runways.map((runway) => runway.ends[0].ident),
 		lowHeadingDeg: runways.map((runway) => runway.ends[0].headingTrueDeg),
@@ -77,8 +95,8 @@ function encodeDictionaryColumn(values: readonly unknown[]): Uint8Array {
 	return new Uint8Array(new IndexArray(values.map((value) => indexByValue.get(value)!)).buffer);
 }
 
-function encodeTextColumn(rows: readonly string[][]): Uint8Array {
-	return strToU8(rows.map((fields) => fields.join(FIELD_SEPARATOR) + ROW_TERMINATOR).join(""));
+function joinRows(rows: readonly string[][]): string {
+	return rows.map((fields) => fields.join(FIELD_SEPARATOR) + ROW_TERMINATOR).join("");
 }
 
 function encodeCoordinateColumn(coordinates: readonly number[]): Uint8Array {
@@ -86,9 +104,8 @@ function encodeCoordinateColumn(coordinates: readonly number[]): Uint8Array {
 	return new Uint8Array(new Int32Array(units).buffer);
 }
 
-function chooseCompression(bytes: Uint8Array): Zippable[string] {
-	const ratio = deflateSync(bytes).length / bytes.length;
-	return [bytes, { level: ratio <= MAX_COMPRESSION_RATIO ? 9 : 0 }];
+function chooseCompression(bytes: Uint8Array, name: EntryName): Zippable[string] {
+	return [bytes, { level: UNCOMPRESSED_ENTRIES.includes(name) ? 0 : 9 }];
 }
 
 /** The same `records` and `version` always give the same bytes. */
@@ -99,11 +116,12 @@ export function encodeAsset(records: readonly AirportRecord[], version: Calendar
 		airportCount: records.length,
 		dictionaries: mapValues(columns, listDistinctValues) as DictionaryValues,
 	};
+	const codedNames = encodeWords(joinRows(records.map(getNameFields)));
 	const entries: Record<EntryName, Uint8Array> = {
 		[MANIFEST_ENTRY]: strToU8(JSON.stringify(manifest)),
-		codes: encodeTextColumn(records.map(getCodeFields)),
-		names: encodeTextColumn(records.map(getNameFields)),
-		station: encodeTextColumn(records.map(({ airport }) => [airport.station ?? ""])),
+		codes: strToU8(joinRows(records.map(getCodeFields))),
+		nameVocabulary: strToU8(codedNames.vocabulary),
+		nameWordIndexes: new Uint8Array(codedNames.wordIndexes.buffer),
 		lat: encodeCoordinateColumn(records.map(({ airport }) => airport.lat)),
 		lon: encodeCoordinateColumn(records.map(({ airport }) => airport.lon)),
 		...mapValues(columns, encodeDictionaryColumn),

@@ -48,7 +48,7 @@ function selectHeadingDeg(ident: string, candidates: number[], site: RunwaySite)
 	// The dataset omits that suffix from some runways in Arctic Canada.
 	const trueNumberedDeg = isPolar && site.country === "CA" ? findCandidateNear(numberDeg) : null;
 	const nominalDeg = numberDeg + site.variationDeg;
-	return trueNumberedDeg ?? findCandidateNear(nominalDeg) ?? nominalDeg;
+	return findCandidateNear(nominalDeg) ?? trueNumberedDeg ?? nominalDeg;
 }
 
 /** The true heading of `end` to a tenth of a degree, or null when its ident cannot confirm one. */

@@ -1,6 +1,6 @@
-import { Unzip, UnzipInflate } from "fflate";
+import { strFromU8, Unzip, UnzipInflate, type UnzipFile } from "fflate";
 import { hasValidChecksum } from "./checksum";
-import type { EntryName } from "./format";
+import { TEXT_ENTRIES, type BinaryEntryName, type EntryName, type TextEntryName } from "./format";
 
 const SLICE_BYTES = 32 * 1024;
 
@@ -8,9 +8,9 @@ const SLICE_BYTES = 32 * 1024;
 export type ProgressListener = (fraction: number) => Promise<void> | void;
 
 export interface Archive {
-	/** The entry's content, in chunks that are each small enough for one slice of work. */
-	getChunks(name: EntryName): Uint8Array[];
-	getBytes(name: EntryName): Uint8Array<ArrayBuffer>;
+	getBytes(name: BinaryEntryName): Uint8Array<ArrayBuffer>;
+	/** Binary strings, with one character per byte: Hermes builds them far faster than it decodes UTF-8. */
+	getTextChunks(name: TextEntryName): string[];
 }
 
 function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffer> {
@@ -23,6 +23,26 @@ function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array<ArrayBuffe
 	return bytes;
 }
 
+function getChunks<Chunk>(chunksByName: Map<string, Chunk[]>, name: EntryName): Chunk[] {
+	const chunks = chunksByName.get(name);
+	if (!chunks) throw new Error(`Airport asset is damaged: entry "${name}" is missing`);
+	return chunks;
+}
+
+/** Returns an array that fills as the archive is pushed to the `Unzip` stream. */
+function collectChunks<Chunk>(
+	entry: UnzipFile,
+	convertChunk: (bytes: Uint8Array) => Chunk,
+): Chunk[] {
+	const chunks: Chunk[] = [];
+	entry.ondata = (error, bytes) => {
+		if (error) throw error;
+		chunks.push(convertChunk(bytes));
+	};
+	entry.start();
+	return chunks;
+}
+
 export async function unpackArchive(
 	assetBytes: Uint8Array,
 	onProgress: ProgressListener,
@@ -31,15 +51,20 @@ export async function unpackArchive(
 		throw new Error(`Airport asset is damaged: checksum mismatch in ${assetBytes.length} bytes`);
 	}
 
-	const chunksByName = new Map<string, Uint8Array[]>();
+	const byteChunksByName = new Map<string, Uint8Array[]>();
+	const textChunksByName = new Map<string, string[]>();
 	const unzip = new Unzip((entry) => {
-		const chunks: Uint8Array[] = [];
-		chunksByName.set(entry.name, chunks);
-		entry.ondata = (error, chunk) => {
-			if (error) throw error;
-			chunks.push(chunk);
-		};
-		entry.start();
+		if (TEXT_ENTRIES.some((name) => name === entry.name)) {
+			textChunksByName.set(
+				entry.name,
+				collectChunks(entry, (bytes) => strFromU8(bytes, true)),
+			);
+		} else {
+			byteChunksByName.set(
+				entry.name,
+				collectChunks(entry, (bytes) => bytes),
+			);
+		}
 	});
 	unzip.register(UnzipInflate);
 	for (let start = 0; start < assetBytes.length; start += SLICE_BYTES) {
@@ -48,10 +73,8 @@ export async function unpackArchive(
 		unzip.push(assetBytes.subarray(start, end), end >= assetBytes.length);
 	}
 
-	const getChunks = (name: EntryName) => {
-		const chunks = chunksByName.get(name);
-		if (!chunks) throw new Error(`Airport asset is damaged: entry "${name}" is missing`);
-		return chunks;
+	return {
+		getBytes: (name) => concatenateChunks(getChunks(byteChunksByName, name)),
+		getTextChunks: (name) => getChunks(textChunksByName, name),
 	};
-	return { getChunks, getBytes: (name) => concatenateChunks(getChunks(name)) };
 }

@@ -8,7 +8,8 @@ import {
 	type Manifest,
 	type TextColumns,
 } from "./format";
-import { readTextColumn, type TextColumn } from "./textColumn";
+import { indexTextColumn, type TextColumn } from "./textColumn";
+import { decodeWords } from "./wordCoding";
 
 type ValueGetter = <Name extends keyof DictionaryColumns>(
 	name: Name,
@@ -20,7 +21,6 @@ export interface Columns {
 	manifest: Manifest;
 	codes: TextColumn<TextColumns["codes"]>;
 	names: TextColumn<TextColumns["names"]>;
-	station: TextColumn<TextColumns["station"]>;
 	lat: Int32Array;
 	lon: Int32Array;
 	firstRunwayRows: Uint32Array;
@@ -51,17 +51,22 @@ export async function readColumns(
 	const scaleProgress = (startPercent: number, endPercent: number) => (fraction: number) =>
 		onProgress((startPercent + fraction * (endPercent - startPercent)) / 100);
 
-	const archive = await unpackArchive(assetBytes, scaleProgress(0, 80));
+	const archive = await unpackArchive(assetBytes, scaleProgress(0, 60));
 	const manifest: Manifest = JSON.parse(strFromU8(archive.getBytes(MANIFEST_ENTRY)));
 	const getValue = readDictionaryColumns(archive, manifest.dictionaries);
+	const codedNames = {
+		vocabulary: archive.getTextChunks("nameVocabulary").join(""),
+		wordIndexes: new Uint16Array(archive.getBytes("nameWordIndexes").buffer),
+	};
+	await onProgress(0.6);
+	const nameChunks = await decodeWords(codedNames, scaleProgress(65, 85));
 	return {
 		manifest,
 		getValue,
 		lat: new Int32Array(archive.getBytes("lat").buffer),
 		lon: new Int32Array(archive.getBytes("lon").buffer),
-		names: await readTextColumn(archive, "names", scaleProgress(80, 92)),
-		codes: await readTextColumn(archive, "codes", scaleProgress(92, 97)),
+		names: await indexTextColumn(nameChunks, scaleProgress(85, 90)),
 		firstRunwayRows: computeFirstRunwayRows(manifest.airportCount, getValue),
-		station: await readTextColumn(archive, "station", scaleProgress(97, 100)),
+		codes: await indexTextColumn(archive.getTextChunks("codes"), scaleProgress(90, 100)),
 	};
 }

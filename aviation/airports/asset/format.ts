@@ -8,13 +8,11 @@ export const FIELD_SEPARATOR = "\t";
 export const ROW_TERMINATOR = "\n";
 export const COORDINATE_UNITS_PER_DEGREE = 100_000;
 
-/** UTF-8 text with one line per airport. Each type lists the fields of a line. */
+/** The fields of each UTF-8 line, one line per airport. Spaces around a field are padding. */
 export interface TextColumns {
 	codes: [ident: string, ...otherCodes: string[]];
 	/** `extraTerms` holds the search terms that the first two fields do not already spell. */
 	names: [name: string, municipality: string, extraTerms: string];
-	/** Empty when the airport has no station id. */
-	station: [station: string];
 }
 
 /** One little-endian 32-bit integer per airport. */
@@ -27,6 +25,8 @@ export interface DictionaryColumns extends Pick<
 > {
 	/** Index of the displayed code among the fields of `codes`. */
 	codeIndex: number;
+	/** Index of the station id among the fields of `codes`; -1 when there is none. */
+	stationIndex: number;
 	runwayCount: number;
 	// The remaining columns have one row per runway.
 	lowIdent: string;
@@ -43,8 +43,13 @@ export interface DictionaryColumns extends Pick<
 
 export type DictionaryValues = { [Name in keyof DictionaryColumns]: DictionaryColumns[Name][] };
 
-export type EntryName =
-	typeof MANIFEST_ENTRY | keyof TextColumns | CoordinateColumnName | keyof DictionaryColumns;
+/** The `names` column is word-coded into `nameVocabulary` and `nameWordIndexes`. */
+export const TEXT_ENTRIES = ["codes", "nameVocabulary"] as const;
+
+export type TextEntryName = (typeof TEXT_ENTRIES)[number];
+export type BinaryEntryName =
+	typeof MANIFEST_ENTRY | "nameWordIndexes" | CoordinateColumnName | keyof DictionaryColumns;
+export type EntryName = TextEntryName | BinaryEntryName;
 
 export interface Manifest {
 	version: string;

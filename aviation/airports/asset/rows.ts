@@ -29,7 +29,6 @@ export function readAirport(columns: Columns, row: number): Airport {
 	const { getValue } = columns;
 	const codes = columns.codes.getFields(row);
 	const [name, municipality] = columns.names.getFields(row);
-	const [station] = columns.station.getFields(row);
 	const { lat, lon } = readPosition(columns, row);
 	return {
 		ident: codes[0],
@@ -43,7 +42,7 @@ export function readAirport(columns: Columns, row: number): Airport {
 		lon,
 		elevationFt: getValue("elevationFt", row),
 		isTowered: getValue("isTowered", row),
-		station: station || null,
+		station: codes[getValue("stationIndex", row)] ?? null,
 		timeZoneId: getValue("timeZoneId", row),
 		runways: Array.from({ length: getValue("runwayCount", row) }, (_, index) =>
 			readRunway(columns, columns.firstRunwayRows[row]! + index),

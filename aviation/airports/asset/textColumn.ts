@@ -1,7 +1,7 @@
-import { strFromU8 } from "fflate";
+import { strFromU8, strToU8 } from "fflate";
 import { findWordPrefix } from "../searchTerms";
-import type { Archive, ProgressListener } from "./archive";
-import { FIELD_SEPARATOR, ROW_TERMINATOR, type TextColumns } from "./format";
+import type { ProgressListener } from "./archive";
+import { FIELD_SEPARATOR, ROW_TERMINATOR } from "./format";
 
 export interface TextColumn<Fields extends string[] = string[]> {
 	getFields(row: number): Fields;
@@ -9,11 +9,6 @@ export interface TextColumn<Fields extends string[] = string[]> {
 	findRowsWithField(value: string): number[];
 	/** The first row from `fromRow` on with a word that starts with `prefix`, or Infinity. */
 	findRowWithPrefix(prefix: string, fromRow: number): number;
-}
-
-/** Maps each byte to one character, which is many times faster than decoding UTF-8 on Hermes. */
-function toBinaryString(bytes: Uint8Array): string {
-	return strFromU8(bytes, true);
 }
 
 function isFieldBoundary(character: string | undefined): boolean {
@@ -32,16 +27,16 @@ function findRowAtOffset(rowOffsets: Uint32Array, offset: number): number {
 	return low;
 }
 
-/** `text` is `bytes` as a binary string. Lookups scan it natively, so they match ASCII only. */
 function createTextColumn<Fields extends string[]>(
-	bytes: Uint8Array,
 	text: string,
 	rowOffsets: Uint32Array,
 ): TextColumn<Fields> {
 	return {
 		getFields(row) {
-			const line = bytes.subarray(rowOffsets[row], rowOffsets[row + 1]! - ROW_TERMINATOR.length);
-			return strFromU8(line).split(FIELD_SEPARATOR) as Fields;
+			const lineBytes = strToU8(text.slice(rowOffsets[row], rowOffsets[row + 1]), true);
+			return strFromU8(lineBytes)
+				.split(FIELD_SEPARATOR)
+				.map((field) => field.trim()) as Fields;
 		},
 		findRowsWithField(value) {
 			if (value === "") return [];
@@ -60,25 +55,24 @@ function createTextColumn<Fields extends string[]>(
 	};
 }
 
-export async function readTextColumn<Name extends keyof TextColumns>(
-	archive: Archive,
-	name: Name,
+/**
+ * `chunks` are binary strings, with one character per UTF-8 byte. Lookups scan them natively and
+ * therefore match ASCII only; a row is decoded when it is read.
+ */
+export async function indexTextColumn<Fields extends string[]>(
+	chunks: readonly string[],
 	onProgress: ProgressListener,
-): Promise<TextColumn<TextColumns[Name]>> {
-	const chunks = archive.getChunks(name);
-	const textChunks: string[] = [];
+): Promise<TextColumn<Fields>> {
 	const rowOffsets = [0];
 	let chunkOffset = 0;
-	for (const chunk of chunks) {
-		const textChunk = toBinaryString(chunk);
-		let rowEnd = textChunk.indexOf(ROW_TERMINATOR);
+	for (const [chunkIndex, chunk] of chunks.entries()) {
+		let rowEnd = chunk.indexOf(ROW_TERMINATOR);
 		while (rowEnd >= 0) {
 			rowOffsets.push(chunkOffset + rowEnd + 1);
-			rowEnd = textChunk.indexOf(ROW_TERMINATOR, rowEnd + 1);
+			rowEnd = chunk.indexOf(ROW_TERMINATOR, rowEnd + 1);
 		}
-		textChunks.push(textChunk);
 		chunkOffset += chunk.length;
-		await onProgress(textChunks.length / chunks.length);
+		await onProgress((chunkIndex + 1) / chunks.length);
 	}
-	return createTextColumn(archive.getBytes(name), textChunks.join(""), new Uint32Array(rowOffsets));
+	return createTextColumn(chunks.join(""), new Uint32Array(rowOffsets));
 }
