@@ -1,4 +1,4 @@
-import { DEFAULT_VALID_MONTHS } from "@/aviation/currency/anchors";
+import { getValidMonths } from "@/aviation/currency/anchors";
 import type { LogEntryDraft, LogEntryType } from "@/aviation/currency/logEntry";
 import type { CalendarDate } from "@/utils/calendar";
 import type { Exclusion, ImportContext } from "./answers";
@@ -21,8 +21,18 @@ export function createFlightEntries(
 	const entries: LogEntryDraft[] = [];
 	const addEntry = (type: LogEntryType, fields: Partial<LogEntryDraft> = {}) => {
 		const { count = 0, takeoffs = 0, holding = false, interceptTrack = false } = fields;
-		const validMonths = DEFAULT_VALID_MONTHS[type] ?? null;
-		entries.push({ date, type, count, takeoffs, holding, interceptTrack, validMonths, note });
+		const entry: LogEntryDraft = {
+			date,
+			type,
+			count,
+			takeoffs,
+			holding,
+			interceptTrack,
+			validMonths: null,
+			note,
+		};
+		entry.validMonths = getValidMonths(entry);
+		entries.push(entry);
 	};
 
 	if (!exclusion) {
