@@ -1,0 +1,56 @@
+import {
+	buildMetarPath,
+	buildTafPath,
+	WEATHER_BASE_URL,
+	WEATHER_TIMEOUT_MS,
+	WEATHER_USER_AGENT,
+} from "@/aviation/weather/api";
+import { isInFuture } from "@/aviation/weather/freshness";
+import { METAR_HISTORY_HOURS } from "@/aviation/weather/stationWeather";
+import { MINUTE_MS, type Timestamp } from "@/utils/time";
+import type { Environment, FetchRequest } from "./protocol";
+import type { Transition, WatchState } from "./state";
+
+/** The service allows one request a minute for each resource. */
+const MIN_REQUEST_INTERVAL_MS = MINUTE_MS;
+/** Without it, a tick that comes seconds before the interval ends would double the interval. */
+const TICK_TOLERANCE_MS = MINUTE_MS;
+/** The time that a running phone app gets to refresh and send its snapshot. */
+const PHONE_GRACE_MS = 2 * MINUTE_MS;
+
+/** A request's id is its path, so a late response for a previous airport matches neither. */
+export function getRequestIds(station: string) {
+	return { metar: buildMetarPath([station], METAR_HISTORY_HOURS), taf: buildTafPath([station]) };
+}
+
+function createRequest(path: string): FetchRequest {
+	return {
+		id: path,
+		url: WEATHER_BASE_URL + path,
+		headers: { "User-Agent": WEATHER_USER_AGENT },
+		timeoutMs: WEATHER_TIMEOUT_MS,
+	};
+}
+
+function isRefreshDue(state: WatchState, { now, device }: Environment): boolean {
+	const isWithin = (time: Timestamp | null | undefined, durationMs: number) =>
+		typeof time === "number" && now - time < durationMs && !isInFuture(time, now);
+	const intervalMs = state.configuration.refreshIntervalMin * MINUTE_MS;
+
+	if (isWithin(state.lastRequestAt, MIN_REQUEST_INTERVAL_MS)) return false;
+	// A reachable phone whose app is suspended sends nothing, so the watch then fetches too.
+	if (device.isPhoneReachable && isWithin(state.snapshotSentAt, intervalMs + PHONE_GRACE_MS)) {
+		return false;
+	}
+	const checkTimes = [state.weather?.metarCheckedAt, state.weather?.tafCheckedAt];
+	return !checkTimes.every((time) => isWithin(time, intervalMs - TICK_TOLERANCE_MS));
+}
+
+export function requestWeatherIfDue(state: WatchState, environment: Environment): Transition {
+	const station = state.configuration.primary?.airport.station;
+	if (!station || !isRefreshDue(state, environment)) return { state };
+	return {
+		state: { ...state, lastRequestAt: environment.now },
+		requests: Object.values(getRequestIds(station)).map(createRequest),
+	};
+}
