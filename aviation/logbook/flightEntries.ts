@@ -21,18 +21,8 @@ export function createFlightEntries(
 	const entries: LogEntryDraft[] = [];
 	const addEntry = (type: LogEntryType, fields: Partial<LogEntryDraft> = {}) => {
 		const { count = 0, takeoffs = 0, holding = false, interceptTrack = false } = fields;
-		const entry: LogEntryDraft = {
-			date,
-			type,
-			count,
-			takeoffs,
-			holding,
-			interceptTrack,
-			validMonths: null,
-			note,
-		};
-		entry.validMonths = getValidMonths(entry);
-		entries.push(entry);
+		const validMonths = getValidMonths({ type, validMonths: null });
+		entries.push({ date, type, count, takeoffs, holding, interceptTrack, validMonths, note });
 	};
 
 	if (!exclusion) {
