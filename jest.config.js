@@ -1,4 +1,4 @@
-const ESM_PACKAGES = "immer|react-redux|@reduxjs/toolkit";
+const TRANSFORMED_PACKAGES = "immer|react-redux|@reduxjs/toolkit|weathericons";
 
 const sharedOptions = {
 	moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
@@ -12,7 +12,6 @@ function createNodeProject(displayName, testMatch, testPathIgnorePatterns = []) 
 		testMatch,
 		testPathIgnorePatterns: ["/node_modules/", ...testPathIgnorePatterns],
 		setupFiles: ["<rootDir>/test/support/setupProperties.ts"],
-		transform: { "\\.[jt]sx?$": ["babel-jest", { presets: ["babel-preset-expo"] }] },
 		transformIgnorePatterns: ["/node_modules/(?!expo/virtual)"],
 	};
 }
@@ -28,7 +27,7 @@ function createPhoneProject(platform) {
 		setupFilesAfterEnv: ["<rootDir>/test/support/setupPhone.ts"],
 		transform: { "\\.bin$": "jest-expo/src/preset/assetFileTransformer.js" },
 		transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-			pattern.replace("(?!(", `(?!(${ESM_PACKAGES}|`),
+			pattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES}|`),
 		),
 	};
 }

@@ -1,0 +1,7 @@
+export interface WatchLink {
+	isSupported: boolean;
+}
+
+export function createNativeWatchLink(): WatchLink {
+	return { isSupported: false };
+}

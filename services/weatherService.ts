@@ -1,0 +1,143 @@
+import type { BoundingBox } from "@/aviation/airports/types";
+import {
+	buildMetarPath,
+	buildStationPath,
+	buildTafPath,
+	MAX_REPLY_RECORD_COUNT,
+	WEATHER_TIMEOUT_MS,
+	WEATHER_USER_AGENT,
+} from "@/aviation/weather/api";
+import {
+	decodeMetarReply,
+	decodeStationReply,
+	decodeTafReply,
+	WeatherReplyError,
+	type ReportingStation,
+	type ReportReply,
+} from "@/aviation/weather/replies";
+import type { Metar, Taf } from "@/aviation/weather/types";
+import { splitIntoChunks } from "@/utils/arrays";
+import { runWithTimeout, TimeoutError } from "@/utils/async";
+import { MINUTE_MS, type Timestamp } from "@/utils/time";
+
+export type Reports<Report> = Omit<ReportReply<Report>, "isTruncated">;
+
+/** Every method rejects on failure; `classifyWeatherError` names the cause. */
+export interface WeatherService {
+	fetchMetars(stations: readonly string[], historyHours?: number): Promise<Reports<Metar>>;
+	fetchTafs(stations: readonly string[]): Promise<Reports<Taf>>;
+	fetchStations(box: BoundingBox): Promise<ReportingStation[]>;
+}
+
+export type WeatherFailure = "unreachable" | "timeout" | "refused" | "unreadable";
+
+export type FetchText = (
+	url: string,
+	init: { signal: AbortSignal; headers: Record<string, string>; credentials: "omit" },
+) => Promise<{ status: number; text(): Promise<string> }>;
+
+interface WeatherClientOptions {
+	baseUrl: string;
+	fetch: FetchText;
+	getTime(): Timestamp;
+}
+
+const MAX_BACKOFF_MS = 15 * MINUTE_MS;
+/** Bounds the number of requests when every station reply is truncated. */
+const MIN_BOX_HEIGHT_DEG = 1;
+
+class RefusedError extends Error {}
+
+export function classifyWeatherError(error: unknown): WeatherFailure {
+	if (error instanceof TimeoutError) return "timeout";
+	if (error instanceof RefusedError) return "refused";
+	return error instanceof WeatherReplyError ? "unreadable" : "unreachable";
+}
+
+/** Returns a GET function with a timeout, and exponential backoff after an HTTP error. */
+function createRequester({ baseUrl, fetch, getTime }: WeatherClientOptions) {
+	let backoff = { startedAt: 0, durationMs: 0 };
+
+	function isBackingOff(): boolean {
+		const elapsedMs = getTime() - backoff.startedAt;
+		return elapsedMs >= 0 && elapsedMs < backoff.durationMs;
+	}
+
+	return async function requestBody(path: string): Promise<string> {
+		if (isBackingOff())
+			throw new RefusedError(`GET ${path} skipped during a ${backoff.durationMs} ms backoff`);
+		const { status, body } = await runWithTimeout(async (signal) => {
+			const headers = { "User-Agent": WEATHER_USER_AGENT };
+			const response = await fetch(baseUrl + path, { signal, headers, credentials: "omit" });
+			return { status: response.status, body: await response.text() };
+		}, WEATHER_TIMEOUT_MS);
+
+		if (status !== 200 && status !== 204) {
+			const durationMs = Math.min(backoff.durationMs * 2 || MINUTE_MS, MAX_BACKOFF_MS);
+			// Concurrent requests that fail together count as one refusal.
+			if (!isBackingOff()) backoff = { startedAt: getTime(), durationMs };
+			throw new RefusedError(`GET ${path} returned status ${status}`);
+		}
+		if (!isBackingOff()) backoff = { startedAt: 0, durationMs: 0 };
+		// Only status 204 means "no data".
+		if (status === 200 && body === "")
+			throw new WeatherReplyError("invalidJson", `GET ${path} returned an empty body`);
+		return body;
+	};
+}
+
+/** Requests `stations` in batches, and halves any batch whose reply hits the record cap. */
+async function fetchInBatches<Report>(
+	stations: readonly string[],
+	batchSize: number,
+	fetchBatch: (batch: string[]) => Promise<ReportReply<Report>>,
+): Promise<Reports<Report>> {
+	const result: Reports<Report> = { reports: [], unreadableStations: [] };
+	for (const batch of splitIntoChunks([...stations].sort(), batchSize)) {
+		const reply = await fetchBatch(batch);
+		const needsSplit = reply.isTruncated && reply.reports.length > 0 && batch.length > 1;
+		const { reports, unreadableStations } = needsSplit
+			? await fetchInBatches(batch, Math.ceil(batch.length / 2), fetchBatch)
+			: reply;
+		result.reports = result.reports.concat(reports);
+		result.unreadableStations.push(...unreadableStations);
+	}
+	return result;
+}
+
+export function createWeatherClient(options: WeatherClientOptions): WeatherService {
+	// Backoff is per endpoint, so that a failing TAF endpoint does not delay METARs.
+	const requestMetars = createRequester(options);
+	const requestTafs = createRequester(options);
+	const requestStations = createRequester(options);
+
+	async function fetchStations(box: BoundingBox): Promise<ReportingStation[]> {
+		const { stations, isTruncated } = decodeStationReply(
+			await requestStations(buildStationPath(box)),
+		);
+		if (!isTruncated || box.maxLat - box.minLat < MIN_BOX_HEIGHT_DEG) return stations;
+		const middleLat = (box.minLat + box.maxLat) / 2;
+		return [
+			...(await fetchStations({ ...box, maxLat: middleLat })),
+			...(await fetchStations({ ...box, minLat: middleLat })),
+		];
+	}
+
+	return {
+		fetchStations,
+		fetchMetars(stations, historyHours) {
+			// Stations report at least hourly, so a larger batch is certain to overflow.
+			const batchSize = Math.floor((MAX_REPLY_RECORD_COUNT - 1) / (historyHours ?? 1));
+			return fetchInBatches(stations, batchSize, async (batch) => {
+				const body = await requestMetars(buildMetarPath(batch, historyHours));
+				return decodeMetarReply(body, { stations: batch, now: options.getTime() });
+			});
+		},
+		fetchTafs(stations) {
+			return fetchInBatches(stations, MAX_REPLY_RECORD_COUNT - 1, async (batch) => {
+				const body = await requestTafs(buildTafPath(batch));
+				return decodeTafReply(body, { stations: batch, now: options.getTime() });
+			});
+		},
+	};
+}

@@ -1,0 +1,139 @@
+import { shallowEqual } from "react-redux";
+import * as v from "valibot";
+import type { KeyValueStorage } from "@/services/storage";
+import { splitIntoChunks } from "@/utils/arrays";
+
+export const STORAGE_FORMAT_VERSION = 1;
+
+export type SliceState = Record<string, unknown>;
+
+export interface SliceFormat {
+	schema: v.GenericSchema<unknown, SliceState>;
+	/** An array field that can outgrow Android's 2 MB row limit and is stored in chunk rows. */
+	list?: { field: string; itemSchema: v.GenericSchema; chunkSize: number };
+}
+
+export type ReadProblem = "readFailed" | "damaged" | "newerFormat";
+
+export interface SliceReadResult {
+	/** The readable part; null when nothing is stored or readable. */
+	state: SliceState | null;
+	problem: ReadProblem | null;
+}
+
+interface Chunk {
+	key: string;
+	items: unknown[];
+}
+
+const versionRowSchema = v.pipe(
+	v.string(),
+	v.parseJson(),
+	v.looseObject({ formatVersion: v.number() }),
+);
+const chunkRowSchema = v.pipe(v.string(), v.parseJson(), v.array(v.unknown()));
+
+/**
+ * Stores one slice as a header row plus chunk rows. Changed chunks are written under new keys
+ * before the header that lists them, so an interrupted write leaves the previous state intact.
+ */
+export function createSliceStorage(
+	storage: KeyValueStorage,
+	sliceName: string,
+	{ schema, list }: SliceFormat,
+) {
+	const headerKey = `tiedown/${sliceName}`;
+	const headerSchema = v.object({ state: schema, chunkKeys: v.array(v.string()) });
+	let storedChunks: Chunk[] = [];
+
+	async function listChunkKeys(): Promise<string[]> {
+		return (await storage.getAllKeys()).filter((key) => key.startsWith(`${headerKey}/`));
+	}
+
+	async function readChunk(key: string, itemSchema: v.GenericSchema) {
+		const row = v.safeParse(chunkRowSchema, await storage.getItem(key));
+		if (!row.success) return { key, items: [], isDamaged: true };
+		const items = row.output.filter((item) => v.is(itemSchema, item));
+		return { key, items, isDamaged: items.length < row.output.length };
+	}
+
+	async function readRows(): Promise<SliceReadResult> {
+		const headerText = await storage.getItem(headerKey);
+		if (headerText === null) return { state: null, problem: null };
+		const row = v.safeParse(versionRowSchema, headerText);
+		if (row.success && row.output.formatVersion > STORAGE_FORMAT_VERSION)
+			return { state: null, problem: "newerFormat" };
+		const header = v.safeParse(headerSchema, row.output);
+		if (!row.success || !header.success) return { state: null, problem: "damaged" };
+		if (!list) return { state: header.output.state, problem: null };
+
+		const chunks = await Promise.all(
+			header.output.chunkKeys.map((key) => readChunk(key, list.itemSchema)),
+		);
+		storedChunks = chunks.filter((chunk) => !chunk.isDamaged);
+		return {
+			state: { ...header.output.state, [list.field]: chunks.flatMap((chunk) => chunk.items) },
+			problem: storedChunks.length < chunks.length ? "damaged" : null,
+		};
+	}
+
+	async function writeHeader(state: SliceState, chunkKeys: string[]): Promise<void> {
+		await storage.setItem(
+			headerKey,
+			JSON.stringify({ formatVersion: STORAGE_FORMAT_VERSION, state, chunkKeys }),
+		);
+	}
+
+	async function writeChunks(items: unknown[], chunkSize: number): Promise<Chunk[]> {
+		const usedKeys = new Set(storedChunks.map((chunk) => chunk.key));
+		const chunks: Chunk[] = [];
+		let keyNumber = 0;
+		for (const chunkItems of splitIntoChunks(items, chunkSize)) {
+			const storedChunk = storedChunks[chunks.length];
+			if (storedChunk && shallowEqual(storedChunk.items, chunkItems)) {
+				chunks.push(storedChunk);
+				continue;
+			}
+			while (usedKeys.has(`${headerKey}/${keyNumber}`)) keyNumber++;
+			const key = `${headerKey}/${keyNumber++}`;
+			await storage.setItem(key, JSON.stringify(chunkItems));
+			chunks.push({ key, items: chunkItems });
+		}
+		return chunks;
+	}
+
+	async function removeUnlistedChunks(): Promise<void> {
+		const listedKeys = new Set(storedChunks.map((chunk) => chunk.key));
+		for (const key of await listChunkKeys()) {
+			if (!listedKeys.has(key)) await storage.removeItem(key);
+		}
+	}
+
+	return {
+		readState: (): Promise<SliceReadResult> =>
+			readRows().catch(() => ({ state: null, problem: "readFailed" })),
+
+		async writeState(state: SliceState): Promise<void> {
+			if (!list) return writeHeader(state, []);
+			try {
+				const chunks = await writeChunks(state[list.field] as unknown[], list.chunkSize);
+				await writeHeader(
+					{ ...state, [list.field]: [] },
+					chunks.map((chunk) => chunk.key),
+				);
+				storedChunks = chunks;
+			} finally {
+				// Also frees the space taken by a failed write. The next write retries a failed cleanup.
+				await removeUnlistedChunks().catch(() => {});
+			}
+		},
+
+		/** Copies every row of the slice to keys under `keyPrefix`, which no write touches. */
+		async archiveRows(keyPrefix: string): Promise<void> {
+			for (const key of [headerKey, ...(await listChunkKeys())]) {
+				const text = await storage.getItem(key);
+				if (text !== null) await storage.setItem(`${keyPrefix}/${key}`, text);
+			}
+		},
+	};
+}

@@ -1,0 +1,15 @@
+// Metro resolves an asset import to its id in the asset registry.
+declare module "*.bin" {
+	const assetId: number;
+	export default assetId;
+}
+
+declare module "*.png" {
+	const assetId: number;
+	export default assetId;
+}
+
+declare module "*.ttf" {
+	const assetId: number;
+	export default assetId;
+}
