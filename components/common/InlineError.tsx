@@ -1,0 +1,28 @@
+import { StyleSheet, View } from "react-native";
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
+import { SPACING } from "@/contexts/theme";
+
+interface InlineErrorProps {
+	message: string | undefined;
+}
+
+/** Marked by an icon, because red is reserved for the IFR category. */
+export function InlineError({ message }: InlineErrorProps) {
+	if (message === undefined) return null;
+	return (
+		<View style={styles.error}>
+			<AppIcon name="error" size={18} />
+			<AppText role="alert">{message}</AppText>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	error: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: SPACING.small,
+		marginTop: SPACING.tiny,
+	},
+});

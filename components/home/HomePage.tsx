@@ -1,0 +1,63 @@
+import { router } from "expo-router";
+import { formatShortName } from "@/aviation/airports/airportText";
+import type { Airport } from "@/aviation/airports/types";
+import { openAirport } from "@/components/airport/openAirport";
+import { TextButton } from "@/components/controls/TextButton";
+import { Page } from "@/components/page/Page";
+import { CurrentConditions } from "@/components/weather/CurrentConditions";
+import { ForecastSection } from "@/components/weather/ForecastSection";
+import { RawReport } from "@/components/weather/RawReport";
+import { useAirportView } from "@/components/weather/useAirportView";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { selectRequestStatus } from "@/store/weather/refreshSlice";
+import { refreshFavorites } from "@/store/weather/refreshWeather";
+import { joinDetails } from "@/utils/text";
+import { AltimeterSection } from "./AltimeterSection";
+import { DensityAltitudeSection } from "./DensityAltitudeSection";
+import { NextExpirySection } from "./NextExpirySection";
+import { RunwaySection } from "./RunwaySection";
+import { SkySection } from "./SkySection";
+
+interface HomePageProps {
+	airport: Airport;
+}
+
+export function HomePage({ airport }: HomePageProps) {
+	const dispatch = useAppDispatch();
+	const view = useAirportView(airport);
+	const { metar } = view.status;
+	const isLoading = useAppSelector(
+		(state) => selectRequestStatus(state, "metar", airport.station) === "loading",
+	);
+	const refreshWeather = () => dispatch(refreshFavorites());
+
+	return (
+		<Page
+			title={joinDetails([airport.code, formatShortName(airport)])}
+			leftAction={{
+				icon: "refresh",
+				label: "Refresh weather",
+				disabled: isLoading,
+				onPress: refreshWeather,
+			}}
+			rightAction={{
+				icon: "tune",
+				label: "Personal minimums",
+				onPress: () => router.push("/minimums"),
+			}}
+			onRefresh={refreshWeather}
+		>
+			<CurrentConditions {...view} />
+			<NextExpirySection />
+			{metar && <RunwaySection {...view} />}
+			<ForecastSection {...view} />
+			{metar && <AltimeterSection {...view} />}
+			<DensityAltitudeSection {...view} />
+			<SkySection {...view} />
+			{metar && (
+				<RawReport name="METAR" issuedAt={metar.observedAt} now={view.now} lines={[metar.raw]} />
+			)}
+			<TextButton label="Runways and Full Text" onPress={() => openAirport(airport)} />
+		</Page>
+	);
+}

@@ -1,0 +1,33 @@
+import { useWatch } from "react-hook-form";
+import * as v from "valibot";
+import { describeDraftEffect } from "@/aviation/currency/draftEffect";
+import type { createEntryFormSchema } from "@/aviation/currency/entryForm";
+import { AppText } from "@/components/common/AppText";
+import { Section } from "@/components/common/Section";
+import { selectToday } from "@/store/device/deviceSlice";
+import { useAppSelector } from "@/store/hooks";
+import { DASH } from "@/utils/text";
+import type { EntryFormControl } from "./useEntryForm";
+
+interface DraftEffectProps {
+	control: EntryFormControl;
+	schema: ReturnType<typeof createEntryFormSchema>;
+	editedId: string | undefined;
+}
+
+export function DraftEffect({ control, schema, editedId }: DraftEffectProps) {
+	const today = useAppSelector(selectToday);
+	const { entries, ifrAnswer } = useAppSelector((state) => state.log);
+	// The note is left out, so that typing it does not rescan the log.
+	const values = useWatch({ control, compute: (formValues) => ({ ...formValues, note: "" }) });
+	const draft = v.safeParse(schema, values);
+	return (
+		<Section caption="Once Saved">
+			<AppText variant="title" aria-live="polite">
+				{draft.success
+					? describeDraftEffect(draft.output, { entries, editedId, today, ifrAnswer })
+					: DASH}
+			</AppText>
+		</Section>
+	);
+}

@@ -1,0 +1,60 @@
+import { Controller } from "react-hook-form";
+import { ENTRY_FORM_FIELDS, MEDICAL_MONTH_CHOICES } from "@/aviation/currency/entryForm";
+import { formatEntryDate } from "@/aviation/currency/entryText";
+import type { LogEntryType } from "@/aviation/currency/logEntry";
+import { DateTimeField } from "@/components/controls/DateTimeField";
+import { TextField } from "@/components/controls/TextField";
+import { selectToday } from "@/store/device/deviceSlice";
+import { useAppSelector } from "@/store/hooks";
+import { EntryField } from "./EntryField";
+import type { EntryFormControl } from "./useEntryForm";
+
+interface EntryFieldsProps {
+	control: EntryFormControl;
+	type: LogEntryType;
+}
+
+export function EntryFields({ control, type }: EntryFieldsProps) {
+	const today = useAppSelector(selectToday);
+	return (
+		<>
+			<Controller
+				control={control}
+				name="date"
+				render={({ field, fieldState }) => (
+					<DateTimeField
+						mode="date"
+						label="Date"
+						value={field.value}
+						displayValue={`${field.value === today ? "Today, " : ""}${formatEntryDate(field.value)}`}
+						maximumDate={today}
+						errorMessage={fieldState.error?.message}
+						onChange={field.onChange}
+					/>
+				)}
+			/>
+			{ENTRY_FORM_FIELDS[type].map((field) => (
+				<EntryField
+					key={field.name}
+					{...field}
+					control={control}
+					presets={type === "medical" ? MEDICAL_MONTH_CHOICES : undefined}
+				/>
+			))}
+			<Controller
+				control={control}
+				name="note"
+				render={({ field, fieldState }) => (
+					<TextField
+						multiline
+						label="Note"
+						placeholder="Optional"
+						value={field.value}
+						errorMessage={fieldState.error?.message}
+						onChangeText={field.onChange}
+					/>
+				)}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,45 @@
+import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
+import { useEffect, useMemo, useState } from "react";
+import { useForm, type Control } from "react-hook-form";
+import {
+	createEntryFormSchema,
+	getDefaultFormValues,
+	toFormValues,
+	type EntryFormValues,
+} from "@/aviation/currency/entryForm";
+import type { LogEntry, LogEntryDraft, LogEntryType } from "@/aviation/currency/logEntry";
+import { useServices } from "@/contexts/ServicesContext";
+import { selectToday } from "@/store/device/deviceSlice";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { entrySaved } from "@/store/log/logSlice";
+import { requestNotificationPermission } from "@/store/notifications/notifierThunks";
+
+export type EntryFormControl = Control<EntryFormValues, unknown, LogEntryDraft>;
+
+export function useEntryForm(type: LogEntryType, editedEntry: LogEntry | undefined) {
+	const dispatch = useAppDispatch();
+	const { clock, device } = useServices();
+	const today = useAppSelector(selectToday);
+	// Created once, so that a double tap on Save cannot log the flight twice.
+	const [newEntryId] = useState(device.createUuid);
+	const schema = useMemo(() => createEntryFormSchema(today), [today]);
+	const { control, formState, handleSubmit, getValues, reset } = useForm({
+		resolver: standardSchemaResolver(schema),
+		mode: "onTouched",
+		defaultValues: editedEntry ? toFormValues(editedEntry) : getDefaultFormValues(type, today),
+	});
+
+	// The type page reports its choice through the route parameters.
+	useEffect(() => {
+		const { type: previousType, date, note } = getValues();
+		if (type !== previousType)
+			reset({ ...getDefaultFormValues(type, date), note }, { keepDefaultValues: true });
+	}, [type, getValues, reset]);
+
+	const saveEntry = handleSubmit((draft) => {
+		dispatch(entrySaved({ id: newEntryId, createdAt: clock.getTime(), ...editedEntry, ...draft }));
+		void dispatch(requestNotificationPermission());
+	});
+
+	return { control, formState, schema, saveEntry };
+}

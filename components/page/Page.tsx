@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { Animated } from "react-native";
+import { Column } from "@/components/common/Column";
+import { PageFrame } from "./PageFrame";
+import type { PageHeaderProps } from "./PageHeader";
+import { usePageScroll } from "./usePageScroll";
+
+export interface PageProps extends PageHeaderProps {
+	children?: ReactNode;
+	/** Enables pull to refresh. */
+	onRefresh?(): Promise<unknown>;
+}
+
+export function Page({ children, onRefresh, ...headerProps }: PageProps) {
+	const { scrollProps, scrollTrack } = usePageScroll(onRefresh);
+	return (
+		<PageFrame {...headerProps}>
+			<Animated.ScrollView {...scrollProps}>
+				<Column gap="section">{children}</Column>
+			</Animated.ScrollView>
+			{scrollTrack}
+		</PageFrame>
+	);
+}

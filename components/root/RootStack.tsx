@@ -1,0 +1,26 @@
+import { Stack } from "expo-router";
+import { usePalette } from "@/contexts/ThemeContext";
+import { useAppSelector } from "@/store/hooks";
+import { selectIsDisclaimerAccepted } from "@/store/settings/setupSelectors";
+import { useNotificationEffects } from "./useNotificationEffects";
+
+export function RootStack() {
+	const palette = usePalette();
+	const isDisclaimerAccepted = useAppSelector(selectIsDisclaimerAccepted);
+	useNotificationEffects();
+	return (
+		<Stack
+			screenOptions={{
+				headerShown: false,
+				animation: "none",
+				contentStyle: { backgroundColor: palette.background },
+			}}
+		>
+			<Stack.Screen name="(tabs)" />
+			<Stack.Protected guard={isDisclaimerAccepted}>
+				<Stack.Screen name="airport/[ident]" />
+				<Stack.Screen name="airport/search" />
+			</Stack.Protected>
+		</Stack>
+	);
+}

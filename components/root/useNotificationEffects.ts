@@ -1,0 +1,31 @@
+import { router, type Href } from "expo-router";
+import { useEffect, useRef } from "react";
+import type { NotificationChannel } from "@/aviation/notification";
+import { useServices } from "@/contexts/ServicesContext";
+import { useAppSelector } from "@/store/hooks";
+import { playAlertHaptic } from "@/utils/haptics";
+
+const ROUTES_BY_CHANNEL: Record<NotificationChannel, Href> = {
+	minimums: "/",
+	briefing: "/",
+	currency: "/currency",
+};
+
+function openChannelRoute(channel: NotificationChannel): void {
+	if (router.canDismiss()) router.dismissTo(ROUTES_BY_CHANNEL[channel]);
+	else router.navigate(ROUTES_BY_CHANNEL[channel]);
+}
+
+/** Opens the screen of a tapped notification, and plays a haptic when an alert is delivered. */
+export function useNotificationEffects(): void {
+	const { notifier, appLifecycle } = useServices();
+	const lastAlertAt = useAppSelector((state) => state.notifications.alerts.lastAlertAt);
+	const previousAlertAt = useRef(lastAlertAt);
+
+	useEffect(() => notifier.subscribeToTaps(openChannelRoute), [notifier]);
+
+	useEffect(() => {
+		if (lastAlertAt !== previousAlertAt.current && appLifecycle.isForeground()) playAlertHaptic();
+		previousAlertAt.current = lastAlertAt;
+	}, [lastAlertAt, appLifecycle]);
+}

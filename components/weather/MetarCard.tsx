@@ -1,0 +1,78 @@
+import { memo } from "react";
+import { formatShortName } from "@/aviation/airports/airportText";
+import type { Airport } from "@/aviation/airports/types";
+import { speakAirportStatus } from "@/aviation/airportStatusText";
+import { formatMinimumsHeadline, speakMinimums } from "@/aviation/minimums/statusText";
+import { formatSummary } from "@/aviation/weather/text/conditions";
+import { formatHazards } from "@/aviation/weather/text/presentWeather";
+import { openAirport } from "@/components/airport/openAirport";
+import { AppText } from "@/components/common/AppText";
+import { Badge } from "@/components/common/Badge";
+import { DetailText } from "@/components/common/DetailText";
+import { Row } from "@/components/common/Row";
+import { FlatCard } from "@/components/controls/FlatCard";
+import { AirportSymbol } from "@/components/graphics/AirportSymbol";
+import { MinimumsMark } from "@/components/minimums/MinimumsMark";
+import { joinDetails } from "@/utils/text";
+import { formatAge } from "@/utils/timeText";
+import { CategoryText } from "./CategoryText";
+import { useAirportView } from "./useAirportView";
+import { useMissingReportText } from "./useMissingReportText";
+
+interface MetarCardProps {
+	airport: Airport;
+	isPrimary?: boolean;
+	distanceText?: string;
+}
+
+export const MetarCard = memo(function MetarCard({
+	airport,
+	isPrimary,
+	distanceText,
+}: MetarCardProps) {
+	const { status, now, options } = useAirportView(airport);
+	const { metar, minimumsCheck } = status;
+	const missingReportText = useMissingReportText(status);
+	const isStale = status.reportState === "stale";
+	const spokenParts = [
+		speakAirportStatus(status, now, options),
+		speakMinimums(status, options),
+		formatShortName(airport),
+		distanceText,
+		isPrimary && "Primary airport",
+	];
+
+	return (
+		<FlatCard
+			aria-label={spokenParts.filter(Boolean).join(". ")}
+			onPress={() => openAirport(airport)}
+		>
+			<Row justify="space-between">
+				<Row>
+					<AirportSymbol airport={airport} size={20} />
+					<AppText variant="row" isUnderlined={isPrimary}>
+						{airport.code}
+					</AppText>
+					{distanceText !== undefined && <AppText>{distanceText}</AppText>}
+				</Row>
+				<Row>
+					{isStale && <Badge label="STALE" />}
+					<CategoryText category={status.category} isStale={isStale} />
+				</Row>
+			</Row>
+			<DetailText color={isStale ? "muted" : "foreground"}>
+				{metar ? formatSummary(metar, options) : missingReportText}
+			</DetailText>
+			<MinimumsMark
+				state={minimumsCheck.state}
+				label={joinDetails([
+					formatMinimumsHeadline(minimumsCheck.state),
+					formatHazards(status.hazards),
+				])}
+			/>
+			<DetailText color="muted">
+				{joinDetails([formatShortName(airport), metar && formatAge(metar.observedAt, now)])}
+			</DetailText>
+		</FlatCard>
+	);
+});

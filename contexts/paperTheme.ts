@@ -1,0 +1,45 @@
+import { configureFonts, MD3DarkTheme, type MD3Theme } from "react-native-paper";
+import { FONT_FAMILY, type Palette } from "./theme";
+
+/** Flattens Material 3 to the app's palette: square corners, no elevation tint, no transitions. */
+export function createPaperTheme(
+	{ background, foreground, muted, faint }: Palette,
+	isDark: boolean,
+): MD3Theme {
+	return {
+		...MD3DarkTheme,
+		dark: isDark,
+		mode: "exact",
+		roundness: 0,
+		animation: { scale: 0 },
+		fonts: configureFonts({
+			config: { fontFamily: FONT_FAMILY, fontWeight: "400", letterSpacing: 0 },
+		}),
+		colors: {
+			...MD3DarkTheme.colors,
+			primary: foreground,
+			onPrimary: background,
+			background,
+			onBackground: foreground,
+			surface: background,
+			onSurface: foreground,
+			surfaceVariant: background,
+			onSurfaceVariant: muted,
+			outline: faint,
+			error: foreground,
+			inverseSurface: foreground,
+			inverseOnSurface: background,
+			inversePrimary: background,
+			shadow: "transparent",
+			backdrop: `${background}CC`,
+			elevation: {
+				level0: background,
+				level1: background,
+				level2: background,
+				level3: background,
+				level4: background,
+				level5: background,
+			},
+		},
+	};
+}
