@@ -1,0 +1,28 @@
+interface SelectProps<Value extends string> {
+	label: string;
+	options: readonly Value[];
+	value: Value;
+	onChange(value: Value): void;
+}
+
+export function Select<Value extends string>({
+	label,
+	options,
+	value,
+	onChange,
+}: SelectProps<Value>) {
+	return (
+		<label>
+			{label}
+			<select
+				aria-label={label}
+				value={value}
+				onChange={({ target }) => onChange(target.value as Value)}
+			>
+				{options.map((option) => (
+					<option key={option}>{option}</option>
+				))}
+			</select>
+		</label>
+	);
+}

@@ -1,0 +1,9 @@
+import { createServer } from "node:http";
+import serveFiles from "serve-handler";
+
+const options = { public: "build/web", rewrites: [{ source: "**", destination: "/index.html" }] };
+
+createServer((request, response) => serveFiles(request, response, options)).listen(
+	Number(process.env.PORT),
+	"127.0.0.1",
+);

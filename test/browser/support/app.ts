@@ -1,0 +1,110 @@
+import { test as baseTest, expect } from "@playwright/test";
+
+/** 11:00 in Denver, the simulated phone's zone. */
+export const START_TIME = Date.parse("2027-01-07T18:00:00Z");
+
+export function createAppDriver(page) {
+	const phone = page.getByRole("main");
+	const panel = page.getByRole("complementary", { name: "Dev tools" });
+
+	// Screens beneath the current one stay mounted, hidden from the accessibility tree.
+	const getText = (text) =>
+		phone
+			.getByText(text, { exact: true })
+			.and(phone.locator(":not([aria-hidden=true] *)"))
+			.filter({ visible: true });
+	const getButton = (name) => phone.getByRole("button", { name, exact: true });
+	const getField = (name) => phone.getByRole("textbox", { name, exact: true });
+	const tapButton = (name) => getButton(name).first().click();
+	const openTab = (name) => phone.getByRole("tab", { name }).click();
+
+	async function pickAirport(fieldName, code) {
+		await getField(fieldName).fill(code);
+		await tapButton(new RegExp(`^${code} `));
+	}
+
+	async function launch(environment = {}) {
+		await page.addInitScript(
+			({ startTime, overrides }) => {
+				localStorage["dev/environment"] ??= JSON.stringify({
+					clockOffsetMs: startTime - Date.now(),
+					...overrides,
+				});
+			},
+			{ startTime: START_TIME, overrides: environment },
+		);
+		await page.goto("/");
+	}
+
+	return {
+		page,
+		phone,
+		panel,
+		getText,
+		getButton,
+		getField,
+		tapButton,
+		openTab,
+		pickAirport,
+		launch,
+		selectChoice: (name) => phone.getByRole("radio", { name, exact: true }).click(),
+		toggleSwitch: (name) => phone.getByRole("switch", { name, exact: true }).click(),
+		setPanelOption: (label, value) =>
+			panel.getByRole("combobox", { name: label, exact: true }).selectOption(value),
+		clickPanelButton: (name) => panel.getByRole("button", { name, exact: true }).click(),
+		/** `group` is "Scheduled" or "Delivered". */
+		getNotifications: (group) =>
+			panel.getByRole("list", { name: `${group} notifications` }).getByRole("listitem"),
+
+		/** Completes the first run. `metar` is a report's text after its time group. */
+		async launchWithAirport(code, { metar = "27008KT 10SM CLR 15/05 A2992", ...environment } = {}) {
+			await launch({ scenario: "Typed METAR", typedMetar: metar, ...environment });
+			await tapButton("I Understand");
+			await pickAirport("Your Primary Airport", code);
+			await expect(getButton("Refresh weather")).toBeVisible();
+		},
+
+		async addFavorite(code) {
+			await tapButton("Add favorite");
+			await pickAirport("Airport", code);
+		},
+
+		async sendMetar(metar) {
+			await panel.getByRole("textbox", { name: "Typed METAR" }).fill(metar);
+			await panel.getByRole("button", { name: "Send" }).click();
+		},
+
+		async swipeLeft(locator) {
+			const { x, y, width, height } = await locator.boundingBox();
+			await page.mouse.move(x + width - 20, y + height / 2);
+			await page.mouse.down();
+			await page.mouse.move(x + 20, y + height / 2, { steps: 12 });
+			await page.mouse.up();
+		},
+
+		/** Relaunches at Home, once the queued storage writes have committed. */
+		async restart() {
+			await page.evaluate(async () => {
+				const awaitRequest = (request) =>
+					new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+				const database = await awaitRequest(indexedDB.open("keyval-store"));
+				// Each read queues behind the write in progress, and a save is a short chain of writes.
+				for (let readCount = 0; readCount < 40; readCount++) {
+					await awaitRequest(database.transaction("keyval").objectStore("keyval").count());
+				}
+			});
+			await page.goto("/");
+		},
+	};
+}
+
+export const test = baseTest.extend({
+	app: async ({ page }, provideFixture) => {
+		const pageErrors = [];
+		page.on("pageerror", (error) => pageErrors.push(error.message));
+		await provideFixture(createAppDriver(page));
+		expect(pageErrors).toEqual([]);
+	},
+});
+
+export { expect };
