@@ -70,6 +70,6 @@ export function decodeSnapshot(text: string): Snapshot | null {
 }
 
 /** Returns null for a damaged message or an unknown format. */
-export function decodeWatchReport(text: string | null): WatchReport | null {
+export function decodeWatchReport(text: string | undefined): WatchReport | null {
 	return parseJson(createMessageSchema(watchReportSchema), text)?.body ?? null;
 }
