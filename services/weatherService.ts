@@ -7,6 +7,7 @@ import {
 	WEATHER_TIMEOUT_MS,
 	WEATHER_USER_AGENT,
 } from "@/aviation/weather/api";
+import { isInFuture } from "@/aviation/weather/freshness";
 import {
 	decodeMetarReply,
 	decodeStationReply,
@@ -29,12 +30,16 @@ export interface WeatherService {
 	fetchStations(box: BoundingBox): Promise<ReportingStation[]>;
 }
 
-export type WeatherFailure = "unreachable" | "timeout" | "refused" | "unreadable";
+export type WeatherFailure = "unreachable" | "timeout" | "refused" | "unreadable" | "clockBehind";
 
 export type FetchText = (
 	url: string,
 	init: { signal: AbortSignal; headers: Record<string, string>; credentials: "omit" },
-) => Promise<{ status: number; text(): Promise<string> }>;
+) => Promise<{
+	status: number;
+	headers?: { get(name: string): string | null };
+	text(): Promise<string>;
+}>;
 
 interface WeatherClientOptions {
 	baseUrl: string;
@@ -47,10 +52,12 @@ const MAX_BACKOFF_MS = 15 * MINUTE_MS;
 const MIN_BOX_HEIGHT_DEG = 1;
 
 class RefusedError extends Error {}
+class ClockBehindError extends Error {}
 
 export function classifyWeatherError(error: unknown): WeatherFailure {
 	if (error instanceof TimeoutError) return "timeout";
 	if (error instanceof RefusedError) return "refused";
+	if (error instanceof ClockBehindError) return "clockBehind";
 	return error instanceof WeatherReplyError ? "unreadable" : "unreachable";
 }
 
@@ -66,10 +73,14 @@ function createRequester({ baseUrl, fetch, getTime }: WeatherClientOptions) {
 	return async function requestBody(path: string): Promise<string> {
 		if (isBackingOff())
 			throw new RefusedError(`GET ${path} skipped during a ${backoff.durationMs} ms backoff`);
-		const { status, body } = await runWithTimeout(async (signal) => {
+		const { status, date, body } = await runWithTimeout(async (signal) => {
 			const headers = { "User-Agent": WEATHER_USER_AGENT };
 			const response = await fetch(baseUrl + path, { signal, headers, credentials: "omit" });
-			return { status: response.status, body: await response.text() };
+			return {
+				status: response.status,
+				date: response.headers?.get("date"),
+				body: await response.text(),
+			};
 		}, WEATHER_TIMEOUT_MS);
 
 		if (status !== 200 && status !== 204) {
@@ -79,6 +90,9 @@ function createRequester({ baseUrl, fetch, getTime }: WeatherClientOptions) {
 			throw new RefusedError(`GET ${path} returned status ${status}`);
 		}
 		if (!isBackingOff()) backoff = { startedAt: 0, durationMs: 0 };
+		// By a slow clock, current reports are dated in the future and old ones appear fresh.
+		if (date && isInFuture(Date.parse(date), getTime()))
+			throw new ClockBehindError(`Date header "${date}" is ahead of the device clock`);
 		// Only status 204 means "no data".
 		if (status === 200 && body === "")
 			throw new WeatherReplyError("invalidJson", `GET ${path} returned an empty body`);

@@ -8,8 +8,9 @@ import { CurrentConditions } from "@/components/weather/CurrentConditions";
 import { ForecastSection } from "@/components/weather/ForecastSection";
 import { RawReport } from "@/components/weather/RawReport";
 import { useAirportView } from "@/components/weather/useAirportView";
-import { useAppDispatch, useAppSelector } from "@/store/hooks";
-import { selectRequestStatus } from "@/store/weather/refreshSlice";
+import { useShowToast } from "@/contexts/ToastContext";
+import { useAppDispatch, useAppSelector, useAppStore } from "@/store/hooks";
+import { selectWeatherFailure } from "@/store/weather/refreshSlice";
 import { refreshFavorites } from "@/store/weather/refreshWeather";
 import { joinDetails } from "@/utils/text";
 import { AltimeterSection } from "./AltimeterSection";
@@ -24,12 +25,18 @@ interface HomePageProps {
 
 export function HomePage({ airport }: HomePageProps) {
 	const dispatch = useAppDispatch();
+	const store = useAppStore();
+	const showToast = useShowToast();
 	const view = useAirportView(airport);
 	const { metar } = view.status;
-	const isLoading = useAppSelector(
-		(state) => selectRequestStatus(state, "metar", airport.station) === "loading",
-	);
-	const refreshWeather = () => dispatch(refreshFavorites());
+	const isLoading = useAppSelector((state) => state.refresh.loadingStations.history.length > 0);
+
+	// Most refreshes change nothing on screen, so a successful one is acknowledged.
+	const refreshWeather = async () => {
+		await dispatch(refreshFavorites());
+		if (!isLoading && !selectWeatherFailure(store.getState(), [airport]))
+			showToast({ message: "Checked for new reports just now" });
+	};
 
 	return (
 		<Page

@@ -11,10 +11,13 @@ import {
 import { getTafTimeline } from "@/aviation/weather/timeline";
 import { AppText } from "@/components/common/AppText";
 import { Column } from "@/components/common/Column";
+import { InlineError } from "@/components/common/InlineError";
 import { Section } from "@/components/common/Section";
 import { ForecastBar } from "@/components/graphics/ForecastBar";
+import { useAppSelector } from "@/store/hooks";
+import { selectWeatherFailure } from "@/store/weather/refreshSlice";
 import { joinDetails } from "@/utils/text";
-import { formatDayAndTime, getForeignZoneName } from "@/utils/timeText";
+import { formatAge, formatDayAndTime, getForeignZoneName } from "@/utils/timeText";
 import { ConditionsRow } from "./ConditionsRow";
 import type { AirportView } from "./useAirportView";
 
@@ -24,6 +27,9 @@ interface ForecastSectionProps extends AirportView {
 }
 
 export function ForecastSection({ status, now, options, isComplete }: ForecastSectionProps) {
+	const hasUpdateFailed = useAppSelector(
+		(state) => selectWeatherFailure(state, [status.airport], "taf") !== null,
+	);
 	const timeline = getTafTimeline(status.taf, now);
 	if (!timeline) {
 		return (
@@ -40,6 +46,9 @@ export function ForecastSection({ status, now, options, isComplete }: ForecastSe
 	return (
 		<Section caption={joinDetails(["Forecast", getForeignZoneName(now, options)])}>
 			<Column gap="small">
+				{hasUpdateFailed && status.taf && (
+					<InlineError message={`Not updated. Issued ${formatAge(status.taf.issuedAt, now)}.`} />
+				)}
 				{!isComplete && (
 					<ForecastBar
 						segments={timeline.segments}

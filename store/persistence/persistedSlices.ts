@@ -1,6 +1,5 @@
 import * as v from "valibot";
 import { logEntrySchema } from "@/aviation/currency/logEntry";
-import { stationWeatherSchema } from "@/aviation/weather/types";
 import { favoritesSchema } from "../favorites/favoritesSlice";
 import { logSchema } from "../log/logSlice";
 import { minimumsStateSchema } from "../minimums/minimumsSlice";
@@ -9,6 +8,7 @@ import { notificationsSchema } from "../notifications/notificationsSlice";
 import { settingsSchema } from "../settings/settingsSlice";
 import type { RootState } from "../types";
 import { watchSchema } from "../watch/watchSlice";
+import { storedWeatherSchema } from "../weather/weatherSlice";
 import type { SliceFormat } from "./sliceStorage";
 
 interface PersistedSlice extends SliceFormat {
@@ -34,6 +34,6 @@ export const PERSISTED_SLICES: readonly PersistedSlice[] = [
 	{
 		name: "weather",
 		schema: v.object({}),
-		list: { field: "stations", itemSchema: stationWeatherSchema, chunkSize: 20 },
+		list: { field: "stations", itemSchema: storedWeatherSchema, chunkSize: 20 },
 	},
 ];

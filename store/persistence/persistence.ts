@@ -55,9 +55,14 @@ export function createPersistence(
 	}
 
 	async function continueWithReadableData(): Promise<void> {
+		// A transient read error must not cause readable data to be archived.
+		await loadState();
 		const archivePrefix = `archive/${clock.getTime()}`;
 		let { unreadableSlices } = getState().storage;
-		for (const slice of slices.filter(({ name }) => isUnreadable(name))) {
+		for (const slice of slices) {
+			const problem = unreadableSlices.find(({ name }) => name === slice.name)?.problem;
+			// Rows of a newer format stay in place for the version that can read them.
+			if (!problem || problem === "newerFormat") continue;
 			const isArchived = await slice.archiveRows(archivePrefix).then(
 				() => true,
 				() => false,

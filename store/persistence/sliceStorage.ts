@@ -84,28 +84,28 @@ export function createSliceStorage(
 		);
 	}
 
-	async function writeChunks(items: unknown[], chunkSize: number): Promise<Chunk[]> {
-		const usedKeys = new Set(storedChunks.map((chunk) => chunk.key));
-		const chunks: Chunk[] = [];
+	/** Reuses the stored chunks whose items are unchanged, and gives the others unused keys. */
+	function planChunks(items: unknown[], chunkSize: number, usedKeys: ReadonlySet<string>): Chunk[] {
 		let keyNumber = 0;
-		for (const chunkItems of splitIntoChunks(items, chunkSize)) {
-			const storedChunk = storedChunks[chunks.length];
-			if (storedChunk && shallowEqual(storedChunk.items, chunkItems)) {
-				chunks.push(storedChunk);
-				continue;
-			}
+		return splitIntoChunks(items, chunkSize).map((chunkItems, index) => {
+			const storedChunk = storedChunks[index];
+			if (storedChunk && shallowEqual(storedChunk.items, chunkItems)) return storedChunk;
 			while (usedKeys.has(`${headerKey}/${keyNumber}`)) keyNumber++;
-			const key = `${headerKey}/${keyNumber++}`;
-			await storage.setItem(key, JSON.stringify(chunkItems));
-			chunks.push({ key, items: chunkItems });
-		}
-		return chunks;
+			return { key: `${headerKey}/${keyNumber++}`, items: chunkItems };
+		});
 	}
 
-	async function removeUnlistedChunks(): Promise<void> {
-		const listedKeys = new Set(storedChunks.map((chunk) => chunk.key));
-		for (const key of await listChunkKeys()) {
-			if (!listedKeys.has(key)) await storage.removeItem(key);
+	/** Failures are ignored: the next successful write removes any row that is left. */
+	async function removeRows(keys: readonly string[]): Promise<void> {
+		await Promise.allSettled(keys.map((key) => storage.removeItem(key)));
+	}
+
+	async function writeChunks(chunks: readonly Chunk[]): Promise<void> {
+		try {
+			for (const { key, items } of chunks) await storage.setItem(key, JSON.stringify(items));
+		} catch (error) {
+			await removeRows(chunks.map((chunk) => chunk.key));
+			throw error;
 		}
 	}
 
@@ -115,17 +115,18 @@ export function createSliceStorage(
 
 		async writeState(state: SliceState): Promise<void> {
 			if (!list) return writeHeader(state, []);
-			try {
-				const chunks = await writeChunks(state[list.field] as unknown[], list.chunkSize);
-				await writeHeader(
-					{ ...state, [list.field]: [] },
-					chunks.map((chunk) => chunk.key),
-				);
-				storedChunks = chunks;
-			} finally {
-				// Also frees the space taken by a failed write. The next write retries a failed cleanup.
-				await removeUnlistedChunks().catch(() => {});
-			}
+			const previousKeys = await listChunkKeys();
+			const chunks = planChunks(
+				state[list.field] as unknown[],
+				list.chunkSize,
+				new Set(previousKeys),
+			);
+			const chunkKeys = chunks.map((chunk) => chunk.key);
+			await writeChunks(chunks.filter((chunk) => !storedChunks.includes(chunk)));
+			// A rejected header write can still reach the disk later, so both sets of chunks stay until one succeeds.
+			await writeHeader({ ...state, [list.field]: [] }, chunkKeys);
+			storedChunks = chunks;
+			await removeRows(previousKeys.filter((key) => !chunkKeys.includes(key)));
 		},
 
 		/** Copies every row of the slice to keys under `keyPrefix`, which no write touches. */

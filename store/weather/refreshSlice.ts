@@ -4,26 +4,33 @@ import type { WeatherFailure } from "@/services/weatherService";
 import type { Timestamp } from "@/utils/time";
 import type { RootState } from "../types";
 
-export type ReportType = "metar" | "taf";
-export type RequestStatus = "loading" | "succeeded" | WeatherFailure;
+type ReportType = "metar" | "taf";
+/** A "history" request fetches METARs for the past hours; a "metar" request only the latest. */
+export type RequestType = ReportType | "history";
 
 interface RefreshState {
 	/** Incremented whenever everything on display should be refreshed. */
 	cycleCount: number;
 	cycleStartedAt: Timestamp;
-	statusByStation: Record<ReportType, Record<string, RequestStatus>>;
+	loadingStations: Record<RequestType, string[]>;
+	failureByStation: Record<ReportType, Record<string, WeatherFailure>>;
 }
 
-interface RequestStatusChange {
-	reportType: ReportType;
-	stations: readonly string[];
-	status: RequestStatus;
+interface WeatherRequest {
+	requestType: RequestType;
+	stations: string[];
+}
+
+interface RequestOutcome extends WeatherRequest {
+	failedStations: string[];
+	failure: WeatherFailure;
 }
 
 const initialState: RefreshState = {
 	cycleCount: 0,
 	cycleStartedAt: 0,
-	statusByStation: { metar: {}, taf: {} },
+	loadingStations: { metar: [], history: [], taf: [] },
+	failureByStation: { metar: {}, taf: {} },
 };
 
 export const refreshSlice = createSlice({
@@ -34,32 +41,29 @@ export const refreshSlice = createSlice({
 			state.cycleCount++;
 			state.cycleStartedAt = action.payload;
 		},
-		requestStatusChanged(state, { payload }: PayloadAction<RequestStatusChange>) {
-			for (const station of payload.stations)
-				state.statusByStation[payload.reportType][station] = payload.status;
+		requestStarted(state, { payload: { requestType, stations } }: PayloadAction<WeatherRequest>) {
+			state.loadingStations[requestType].push(...stations);
+		},
+		requestFinished({ loadingStations, failureByStation }, action: PayloadAction<RequestOutcome>) {
+			const { requestType, stations, failedStations, failure } = action.payload;
+			loadingStations[requestType] = loadingStations[requestType].filter(
+				(station) => !stations.includes(station),
+			);
+			const failures = failureByStation[requestType === "taf" ? "taf" : "metar"];
+			for (const station of stations) delete failures[station];
+			for (const station of failedStations) failures[station] = failure;
 		},
 	},
 });
 
-export const { refreshCycleStarted, requestStatusChanged } = refreshSlice.actions;
+export const { refreshCycleStarted, requestStarted, requestFinished } = refreshSlice.actions;
 
-export function selectRequestStatus(
-	state: RootState,
-	reportType: ReportType,
-	station: string | null,
-): RequestStatus | undefined {
-	return station === null ? undefined : state.refresh.statusByStation[reportType][station];
-}
-
-/** Returns the cause of the first failed METAR request among `airports`. */
+/** Returns the cause for the first of `airports` whose latest request failed. */
 export function selectWeatherFailure(
 	state: RootState,
 	airports: readonly Airport[],
+	reportType: ReportType = "metar",
 ): WeatherFailure | null {
-	const statuses = airports.map((airport) => selectRequestStatus(state, "metar", airport.station));
-	return (
-		statuses.find(
-			(status) => status !== undefined && status !== "loading" && status !== "succeeded",
-		) ?? null
-	);
+	const failures = state.refresh.failureByStation[reportType];
+	return airports.map(({ station }) => (station ? failures[station] : null)).find(Boolean) ?? null;
 }

@@ -1,15 +1,14 @@
 import { findMaxBy } from "@/aviation/weather/ranking";
 import { mergeMetars, mergeTaf, METAR_HISTORY_HOURS } from "@/aviation/weather/stationWeather";
-import type { StationWeather } from "@/aviation/weather/types";
-import { classifyWeatherError, type Reports } from "@/services/weatherService";
+import { classifyWeatherError, type Reports, type WeatherService } from "@/services/weatherService";
 import { HOUR_MS, MINUTE_MS, type Timestamp } from "@/utils/time";
 import { deviceChanged } from "../device/deviceSlice";
 import { selectFavoriteStations } from "../favorites/favoritesSlice";
 import type { StoreListener } from "../listeners";
 import type { AppThunk, RootState } from "../types";
-import { requestStatusChanged, selectRequestStatus, type ReportType } from "./refreshSlice";
+import { requestFinished, requestStarted, type RequestType } from "./refreshSlice";
 import { storeWeather } from "./storeWeather";
-import { selectWeatherByStation } from "./weatherSlice";
+import { selectWeatherByStation, type StoredWeather } from "./weatherSlice";
 
 /** The service allows one request per resource per minute. */
 const MIN_REQUEST_INTERVAL_MS = MINUTE_MS;
@@ -17,43 +16,50 @@ const MIN_REQUEST_INTERVAL_MS = MINUTE_MS;
 const HISTORY_OVERLAP_HOURS = 1;
 
 interface ReportSource<Report> {
-	reportType: ReportType;
-	fetchReports(stations: string[]): Promise<Reports<Report>>;
+	requestType: RequestType;
+	fetchReports(weather: WeatherService, stations: string[]): Promise<Reports<Report>>;
 	mergeReports(
-		previous: StationWeather | undefined,
+		previous: StoredWeather | undefined,
 		station: string,
 		reports: Report[],
 		now: Timestamp,
-	): StationWeather;
+	): StoredWeather;
 }
 
 function isRequestDue(
 	state: RootState,
-	reportType: ReportType,
+	requestType: RequestType,
 	station: string,
 	now: Timestamp,
 ): boolean {
-	if (selectRequestStatus(state, reportType, station) === "loading") return false;
-	const checkedAt = selectWeatherByStation(state).get(station)?.[`${reportType}CheckedAt`] ?? 0;
+	if (state.refresh.loadingStations[requestType].includes(station)) return false;
+	const checkedAt = selectWeatherByStation(state).get(station)?.[`${requestType}CheckedAt`] ?? 0;
 	return Math.abs(now - checkedAt) >= MIN_REQUEST_INTERVAL_MS;
 }
 
 function refreshReports<Report extends { station: string }>(
 	requestedStations: readonly string[],
-	{ reportType, fetchReports, mergeReports }: ReportSource<Report>,
+	{ requestType, fetchReports, mergeReports }: ReportSource<Report>,
 ): AppThunk<Promise<void>> {
-	return async (dispatch, getState, { services: { clock } }) => {
+	return async (dispatch, getState, { services: { clock, weather } }) => {
 		const stations = [...new Set(requestedStations)].filter((station) =>
-			isRequestDue(getState(), reportType, station, clock.getTime()),
+			isRequestDue(getState(), requestType, station, clock.getTime()),
 		);
 		if (stations.length === 0) return;
-		dispatch(requestStatusChanged({ reportType, stations, status: "loading" }));
+		dispatch(requestStarted({ requestType, stations }));
 
 		let reply: Reports<Report>;
 		try {
-			reply = await fetchReports(stations);
+			reply = await fetchReports(weather, stations);
 		} catch (error) {
-			dispatch(requestStatusChanged({ reportType, stations, status: classifyWeatherError(error) }));
+			dispatch(
+				requestFinished({
+					requestType,
+					stations,
+					failedStations: stations,
+					failure: classifyWeatherError(error),
+				}),
+			);
 			return;
 		}
 
@@ -68,48 +74,51 @@ function refreshReports<Report extends { station: string }>(
 		});
 		dispatch(deviceChanged({ now }));
 		dispatch(storeWeather(updates));
-		dispatch(requestStatusChanged({ reportType, stations: answeredStations, status: "succeeded" }));
 		dispatch(
-			requestStatusChanged({
-				reportType,
-				stations: reply.unreadableStations,
-				status: "unreadable",
+			requestFinished({
+				requestType,
+				stations,
+				failedStations: reply.unreadableStations,
+				failure: "unreadable",
 			}),
 		);
 	};
 }
 
-/** Without `historyHours`, fetches only what a METAR card needs. */
-export function refreshMetars(
+/** Fetches only what a METAR card needs. */
+export function refreshMetars(stations: readonly string[]): AppThunk<Promise<void>> {
+	return refreshReports(stations, {
+		requestType: "metar",
+		fetchReports: (weather, dueStations) => weather.fetchMetars(dueStations),
+		mergeReports: mergeMetars,
+	});
+}
+
+function refreshHistory(
 	stations: readonly string[],
-	historyHours?: number,
+	historyHours: number,
 ): AppThunk<Promise<void>> {
-	return (dispatch, _getState, { services }) =>
-		dispatch(
-			refreshReports(stations, {
-				reportType: "metar",
-				fetchReports: (dueStations) => services.weather.fetchMetars(dueStations, historyHours),
-				mergeReports: mergeMetars,
-			}),
-		);
+	return refreshReports(stations, {
+		requestType: "history",
+		fetchReports: (weather, dueStations) => weather.fetchMetars(dueStations, historyHours),
+		mergeReports: (previous, station, metars, now) => ({
+			...mergeMetars(previous, station, metars, now),
+			historyCheckedAt: now,
+		}),
+	});
 }
 
 function refreshTafs(stations: readonly string[]): AppThunk<Promise<void>> {
-	return (dispatch, _getState, { services }) =>
-		dispatch(
-			refreshReports(stations, {
-				reportType: "taf",
-				fetchReports: (dueStations) => services.weather.fetchTafs(dueStations),
-				mergeReports: (previous, station, tafs, now) =>
-					mergeTaf(previous, station, findMaxBy(tafs, (taf) => taf.issuedAt) ?? null, now),
-			}),
-		);
+	return refreshReports(stations, {
+		requestType: "taf",
+		fetchReports: (weather, dueStations) => weather.fetchTafs(dueStations),
+		mergeReports: (previous, station, tafs, now) =>
+			mergeTaf(previous, station, findMaxBy(tafs, (taf) => taf.issuedAt) ?? null, now),
+	});
 }
 
-/** History is always requested together with the TAF, so it is complete up to the older check. */
-function getMissingHistoryHours(weather: StationWeather | undefined, now: Timestamp): number {
-	const completeUntil = Math.min(weather?.metarCheckedAt ?? 0, weather?.tafCheckedAt ?? 0);
-	const gapHours = Math.ceil(Math.abs(now - completeUntil) / HOUR_MS);
+function getMissingHistoryHours(weather: StoredWeather | undefined, now: Timestamp): number {
+	const gapHours = Math.ceil(Math.abs(now - (weather?.historyCheckedAt ?? 0)) / HOUR_MS);
 	return Math.min(gapHours + HISTORY_OVERLAP_HOURS, METAR_HISTORY_HOURS);
 }
 
@@ -123,7 +132,7 @@ export function refreshWeather(stations: readonly string[]): AppThunk<Promise<vo
 			),
 		);
 		await Promise.all([
-			dispatch(refreshMetars(stations, historyHours)),
+			dispatch(refreshHistory(stations, historyHours)),
 			dispatch(refreshTafs(stations)),
 		]);
 	};

@@ -1,16 +1,25 @@
 import { createSlice, freeze, type PayloadAction } from "@reduxjs/toolkit";
+import * as v from "valibot";
 import type { Airport } from "@/aviation/airports/types";
-import type { StationWeather } from "@/aviation/weather/types";
+import { stationWeatherSchema, type StationWeather } from "@/aviation/weather/types";
 import { createSelector } from "../createSelector";
 import type { RootState } from "../types";
 
-const initialState: { stations: StationWeather[] } = { stations: [] };
+export const storedWeatherSchema = v.object({
+	...stationWeatherSchema.entries,
+	/** When the service last answered a METAR request that included history. Nearby's do not. */
+	historyCheckedAt: v.optional(v.number()),
+});
+
+export type StoredWeather = v.InferOutput<typeof storedWeatherSchema>;
+
+const initialState: { stations: StoredWeather[] } = { stations: [] };
 
 export const weatherSlice = createSlice({
 	name: "weather",
 	initialState,
 	reducers: {
-		weatherReplaced(state, action: PayloadAction<StationWeather[]>) {
+		weatherReplaced(state, action: PayloadAction<StoredWeather[]>) {
 			// Immer does not traverse a frozen array.
 			state.stations = freeze(action.payload);
 		},
@@ -21,7 +30,7 @@ export const { weatherReplaced } = weatherSlice.actions;
 
 export const selectWeatherByStation = createSelector(
 	[(state) => state.weather.stations],
-	(stations): ReadonlyMap<string, StationWeather> =>
+	(stations): ReadonlyMap<string, StoredWeather> =>
 		new Map(stations.map((weather) => [weather.station, weather])),
 );
 
