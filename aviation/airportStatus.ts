@@ -1,5 +1,5 @@
 import type { Timestamp } from "@/utils/time";
-import { getDistanceNm } from "./airports/geo";
+import { isStationAtAirport } from "./airports/nearby";
 import type { Airport } from "./airports/types";
 import { checkMinimums, UNKNOWN_CHECK, type MinimumsCheck } from "./minimums/check";
 import type { Minimums } from "./minimums/minimums";
@@ -10,8 +10,6 @@ import { isStale } from "./weather/freshness";
 import { findHazards, type Hazard } from "./weather/hazards";
 import { findActiveRunway, type ActiveRunway } from "./weather/runwayWind";
 import type { FlightCategory, Metar, StationWeather, Taf } from "./weather/types";
-
-const MAX_STATION_DISTANCE_NM = 10;
 
 /**
  * "unchecked": no request has succeeded yet. "noReport": the service has no METAR for this
@@ -49,10 +47,9 @@ export interface AirportStatus {
 	minimumsCheck: MinimumsCheck;
 }
 
-/** An airport's code can equal the id of a station elsewhere, so the position is checked too. */
 function isOwnReport({ station, position }: Metar | Taf, airport: Airport): boolean {
 	if (station !== airport.station) return false;
-	return position === null || getDistanceNm(airport, position) <= MAX_STATION_DISTANCE_NM;
+	return position === null || isStationAtAirport(position, airport);
 }
 
 function getReportState(metar: Metar | null, isChecked: boolean, now: Timestamp): ReportState {

@@ -1,3 +1,4 @@
+import type { ReportingStation } from "@/aviation/weather/replies";
 import {
 	getBearingDeg,
 	getDistanceNm,
@@ -15,10 +16,6 @@ const MAX_STATION_DISTANCE_NM = 10;
 export interface Cell {
 	southLat: number;
 	westLon: number;
-}
-
-export interface Station extends Position {
-	id: string;
 }
 
 export function getCell(position: Position): Cell {
@@ -75,7 +72,7 @@ export function isStationAtAirport(station: Position, airport: Position): boolea
 
 /** The airports within `radiusNm` of `origin` that host one of `stations`, nearest first. */
 export function findReportingAirports(
-	stations: readonly Station[],
+	stations: readonly ReportingStation[],
 	origin: Position,
 	table: Pick<AirportTable, "findByStation">,
 	radiusNm = NEARBY_RADIUS_NM,
