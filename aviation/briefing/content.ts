@@ -4,15 +4,9 @@ import { getOutlook, type OutlookSpan, type OutlookState } from "@/aviation/mini
 import { formatOutlookLine } from "@/aviation/minimums/outlookText";
 import { formatMinimumsHeadline, formatMinimumsLines } from "@/aviation/minimums/statusText";
 import type { NotificationContent } from "@/aviation/notification";
-import {
-	findWorstConditions,
-	getPrevailingConditions,
-	getTemporaryPeriods,
-} from "@/aviation/weather/forecast";
-import { findHazards } from "@/aviation/weather/hazards";
+import { findWorstConditions, getPrevailingConditions } from "@/aviation/weather/forecast";
 import { findActiveRunway } from "@/aviation/weather/runwayWind";
 import { formatSummary } from "@/aviation/weather/text/conditions";
-import { formatHazards } from "@/aviation/weather/text/presentWeather";
 import { formatActiveRunway } from "@/aviation/weather/text/runway";
 import { formatZonedTime } from "@/aviation/weather/text/zonedTime";
 import type { Conditions } from "@/aviation/weather/types";
@@ -61,17 +55,13 @@ function describeForecast(
 ): string[] | null {
 	const { status, deliverAt, options } = context;
 	if (status.taf === null || !span) return null;
-	const prevailing = getPrevailingConditions(status.taf, deliverAt);
-	const conditions = findWorstConditions(prevailing);
+	const conditions = findWorstConditions(getPrevailingConditions(status.taf, deliverAt));
 	if (conditions === null) return null;
 
-	const periods = [...prevailing, ...getTemporaryPeriods(status.taf, deliverAt)];
-	const hazards = formatHazards(findHazards(periods.flatMap(({ weatherCodes }) => weatherCodes)));
 	const forecastTime = formatZonedTime(deliverAt, deliverAt, options);
 	return [
 		`Forecast for ${forecastTime}: ${formatConditions(conditions, context)}`,
 		FORECAST_HEADLINES[span.state],
-		...(hazards ? [`${hazards} in the forecast`] : []),
 		...span.failing.map((item) => formatFailingItem(item, options)),
 	];
 }

@@ -91,7 +91,7 @@ test("an observation that is fresh on delivery is given with its time", () => {
 	expect(createPlan({ hour: 19 })[0].content).toEqual({
 		channel: "briefing",
 		title: "N123AB • KXYZ morning briefing",
-		body: "Observed 18:00: VFR • 270° 8 kt • 10 SM • Clear • Runway 27. Within minimums. Within your minimums until Fri 06:00, then crosswind 16 kt. Next window Fri 10:00.",
+		body: "Observed 18:00: VFR • 270° 8 kt • 10 SM • Clear • Runway 27. Within minimums. Thunderstorm nearby in the forecast between Fri 06:00 and Fri 10:00. Within your minimums until Fri 06:00, then crosswind 16 kt. Next window Fri 10:00.",
 	});
 });
 
@@ -99,8 +99,8 @@ test("after a night with no background run, the briefing gives the forecast for 
 	expect(createPlan()[0].content.body.split(". ")).toEqual([
 		"Forecast for 07:00: VFR • 330° 18 kt • 6+ SM • BKN 4,000 • Runway 27",
 		"Minimums exceeded in the forecast",
-		"Thunderstorm nearby in the forecast",
 		"Crosswind 16 kt, your limit is 10",
+		"Thunderstorm nearby in the forecast between now and 10:00",
 		"Outside your minimums until 10:00, then within until 18:00.",
 	]);
 });

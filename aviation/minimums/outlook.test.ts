@@ -5,6 +5,7 @@ import {
 	createRunway,
 	EXCEEDED_GROUPS,
 	NOW,
+	UNKNOWN_GROUPS,
 	WITHIN_GROUPS,
 } from "@/test/support/weatherFixtures";
 import { getTimeZone } from "@/utils/intlTimeZone";
@@ -18,6 +19,10 @@ const FRONT = `${GOOD} FM072200 ${WINDY} FM080400 ${GOOD}`;
 
 function buildOutlook(given) {
 	return getOutlook(createAirportStatus(given), given.now ?? NOW);
+}
+
+function buildLine(given) {
+	return formatOutlookLine(buildOutlook(given), NOW, createDisplayOptions());
 }
 
 test.each([
@@ -96,7 +101,45 @@ test.each([
 	],
 	["CNL", null],
 ])("the line for %s is %j", (taf, expected) => {
-	expect(formatOutlookLine(buildOutlook({ taf }), NOW, createDisplayOptions())).toBe(expected);
+	expect(buildLine({ taf, metar: WITHIN_GROUPS })).toBe(expected);
+});
+
+test.each([
+	["missing", {}],
+	["stale", { metar: WITHIN_GROUPS, observedAt: addMinutes(-91) }],
+	["incomplete", { metar: UNKNOWN_GROUPS }],
+	["failing at its last fresh instant", { metar: EXCEEDED_GROUPS, observedAt: addMinutes(-90) }],
+])("the line is marked as forecast when the observation is %s", (_name, given) => {
+	expect(buildLine({ taf: FRONT, ...given })).toMatch(
+		/^Forecast only: within your minimums until 22:00/,
+	);
+});
+
+test.each([
+	[GOOD, "within your minimums until the forecast ends, Fri 18:00"],
+	[`${WINDY} FM071900 ${GOOD}`, "outside your minimums until 19:00, then within until Fri 18:00"],
+])(
+	"a failing observation turning stale is not shown as an improvement under %s",
+	(taf, expected) => {
+		expect(buildLine({ taf, metar: EXCEEDED_GROUPS })).toBe(
+			`Outside your minimums now. Forecast only: ${expected}`,
+		);
+	},
+);
+
+test("a failing forecast that outlasts a failing observation gives the end time", () => {
+	expect(buildLine({ taf: `${WINDY} FM072200 ${GOOD}`, metar: EXCEEDED_GROUPS })).toBe(
+		"Outside your minimums until 22:00, then within until Fri 18:00",
+	);
+});
+
+test.each([
+	[`${GOOD} PROB30 0720/0723 -TSRA`, "Thunderstorm in the forecast between 20:00 and 23:00"],
+	[`${GOOD} -FZRA BECMG 0719/0721 NSW`, "Freezing rain in the forecast between now and 21:00"],
+])("the line for %s starts with its hazard", (taf, expected) => {
+	expect(buildLine({ taf, metar: WITHIN_GROUPS })).toBe(
+		`${expected}. Within your minimums until the forecast ends, Fri 18:00`,
+	);
 });
 
 test("the line names the airport's zone when it is not the device's", () => {

@@ -7,6 +7,7 @@ import {
 	type TimeSpan,
 } from "@/aviation/weather/forecast";
 import { getFreshUntil } from "@/aviation/weather/freshness";
+import { findHazards, type Hazard } from "@/aviation/weather/hazards";
 import { findActiveRunway } from "@/aviation/weather/runwayWind";
 import { getBarExtent, type BarExtent } from "@/aviation/weather/timeline";
 import type { Conditions, Taf } from "@/aviation/weather/types";
@@ -16,17 +17,31 @@ import { checkMinimums, type MinimumsItem, type MinimumsState } from "./check";
 /** "possible" means that only a TEMPO or PROB period fails. */
 export type OutlookState = MinimumsState | "possible";
 
-export interface OutlookSpan extends TimeSpan {
+interface CheckedSpan extends TimeSpan {
 	state: OutlookState;
 	/** What fails when the span starts. */
 	failing: MinimumsItem[];
+}
+
+interface HazardSpan extends TimeSpan {
+	hazards: Hazard[];
+}
+
+export interface OutlookSpan extends CheckedSpan {
+	/** The parts of the span with a forecast hazard, which does not affect `state`. */
+	hazardSpans: HazardSpan[];
+	/**
+	 * The outlook from the TAF alone. Set on the first span when it is within without an observation
+	 * that agrees, or ends only because a failing observation turns stale.
+	 */
+	unconfirmedForecast?: OutlookSpan[];
 }
 
 export interface OutlookMark extends BarExtent {
 	state: Exclude<OutlookState, "within">;
 }
 
-function checkForecastSpan(taf: Taf, span: TimeSpan, status: AirportStatus): OutlookSpan {
+function checkForecastSpan(taf: Taf, span: TimeSpan, status: AirportStatus): CheckedSpan {
 	const checkConditions = (conditions: Conditions) => {
 		const activeRunway = findActiveRunway(status.airport.runways, conditions.wind);
 		return checkMinimums(conditions, activeRunway, status.minimums);
@@ -44,6 +59,32 @@ function checkForecastSpan(taf: Taf, span: TimeSpan, status: AirportStatus): Out
 	return { ...span, state: isWithin ? "within" : "unknown", failing: [] };
 }
 
+function findHazardSpans(taf: Taf, span: TimeSpan): HazardSpan[] {
+	return splitAtChanges(taf, span).flatMap((part) => {
+		const periods = [
+			...getPrevailingConditions(taf, part.startsAt),
+			...getTemporaryPeriods(taf, part.startsAt),
+		];
+		const hazards = findHazards(periods.flatMap(({ weatherCodes }) => weatherCodes));
+		return hazards.length > 0 ? { ...part, hazards } : [];
+	});
+}
+
+/** The observation decides the state during `override`, which may be empty, and `taf` after it. */
+function buildSpans(taf: Taf, status: AirportStatus, override: TimeSpan): OutlookSpan[] {
+	const spans = splitAtChanges(taf, { startsAt: override.endsAt, endsAt: taf.endsAt }).map((span) =>
+		checkForecastSpan(taf, span, status),
+	);
+	if (override.endsAt > override.startsAt) {
+		const { state, failing } = status.minimumsCheck;
+		spans.unshift({ ...override, state, failing });
+	}
+	return joinSpans(spans, ({ state }) => state).map((span) => ({
+		...span,
+		hazardSpans: findHazardSpans(taf, span),
+	}));
+}
+
 /**
  * One span per change of state, from `now` until the TAF ends. Empty without a forecast.
  * `status` must have been built for the same `now`.
@@ -54,22 +95,16 @@ export function getOutlook(status: AirportStatus, now: Timestamp): OutlookSpan[]
 
 	// A failing observation overrides the forecast until it turns stale.
 	const isOverridden = metar !== null && minimumsCheck.state === "exceeded";
-	const forecastStartsAt = isOverridden ? Math.min(getFreshUntil(metar), taf.endsAt) : now;
-	const observedSpans: OutlookSpan[] =
-		forecastStartsAt > now
-			? [
-					{
-						startsAt: now,
-						endsAt: forecastStartsAt,
-						state: "exceeded",
-						failing: minimumsCheck.failing,
-					},
-				]
-			: [];
-	const forecastSpans = splitAtChanges(taf, { startsAt: forecastStartsAt, endsAt: taf.endsAt }).map(
-		(span) => checkForecastSpan(taf, span, status),
-	);
-	return joinSpans([...observedSpans, ...forecastSpans], ({ state }) => state);
+	const overrideEndsAt = isOverridden ? Math.min(getFreshUntil(metar), taf.endsAt) : now;
+	const spans = buildSpans(taf, status, { startsAt: now, endsAt: overrideEndsAt });
+	const [current] = spans;
+	if (!current) return [];
+
+	const lacksObservation = current.state === "within" && minimumsCheck.state !== "within";
+	if (lacksObservation || current.endsAt === overrideEndsAt) {
+		current.unconfirmedForecast = buildSpans(taf, status, { startsAt: now, endsAt: now });
+	}
+	return spans;
 }
 
 /** The parts of the timeline's bar that are not within minimums. */
