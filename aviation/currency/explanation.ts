@@ -12,7 +12,7 @@ import type { CurrencyStatus } from "./types";
 const RULE_TEXTS: Record<CurrencyKey, string> = {
 	night:
 		"To carry passengers from 1 hour after sunset to 1 hour before sunrise, you need 3 takeoffs and 3 full-stop landings in those hours within the preceding 90 days (14 CFR 61.57(b)).",
-	day: "To carry passengers, you need 3 takeoffs and 3 landings, by day or night, within the preceding 90 days (14 CFR 61.57(a)).",
+	day: "To carry passengers, you need 3 takeoffs and 3 landings, by day or night, within the preceding 90 days; in a tailwheel airplane, to a full stop (14 CFR 61.57(a)).",
 	ifr: "To fly IFR as pilot in command, you need an IPC, or 6 approaches, holding, and intercepting and tracking, within the preceding 6 calendar months; after 6 more months of grace, in which you are not current, only an IPC counts (14 CFR 61.57(c) and (d)).",
 	medical:
 		"A medical lasts the months that its class and your age allow, to the end of the last month (14 CFR 61.23(d)).",

@@ -21,7 +21,11 @@ function describeAnchorStep(
 	if (!expiresOn) return `Log your latest ${event} to track it.`;
 	if (state === "current")
 		return `A ${event} by ${formatDeadline(expiresOn, today)} keeps you current.`;
-	return `It ended on ${formatDeadline(expiresOn, today)}. You need a new ${event}.`;
+	const remedy =
+		key === "refresher"
+			? `A ${event} reinstates you only in the 3 calendar months after that. Later, you need a practical test.`
+			: `You need a new ${event}.`;
+	return `It ended on ${formatDeadline(expiresOn, today)}. ${remedy}`;
 }
 
 function describePlan(

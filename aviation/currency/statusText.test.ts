@@ -126,7 +126,7 @@ const CASES = [
 			TODAY,
 			null,
 		),
-		card: ["Instrument", "Not current", "Tap to answer one question"],
+		card: ["Instrument", "Not current", "Needs your answer to one question"],
 		watch: ["Not current", "IFR not current"],
 		nextStep: "Say whether you were current or in grace when your log first qualified.",
 	},
@@ -162,7 +162,7 @@ const CASES = [
 	{
 		name: "refresher, not logged",
 		status: evaluateLog("refresher", [], TODAY),
-		card: ["Instructor Refresher", "Not logged", "Tap to add"],
+		card: ["Instructor Refresher", "Not logged", "Needs a log entry"],
 		watch: ["–", "Refresher not logged"],
 		nextStep: "Log your latest refresher course to track it.",
 	},

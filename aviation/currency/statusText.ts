@@ -31,7 +31,7 @@ interface ValueTexts {
 }
 
 const NOT_CURRENT_TEXTS: Record<NotCurrentReason, ValueTexts & { hint?: string }> = {
-	notLogged: { value: "Not logged", shortValue: DASH, hint: "Tap to add" },
+	notLogged: { value: "Not logged", shortValue: DASH, hint: "Needs a log entry" },
 	incomplete: { value: "Not current", shortValue: "Not current" },
 	expired: { value: "Lapsed", shortValue: "Lapsed" },
 	inGrace: { value: "Grace, not current", shortValue: "Grace" },
@@ -39,7 +39,7 @@ const NOT_CURRENT_TEXTS: Record<NotCurrentReason, ValueTexts & { hint?: string }
 	unanswered: {
 		value: "Not current",
 		shortValue: "Not current",
-		hint: "Tap to answer one question",
+		hint: "Needs your answer to one question",
 	},
 	missingValidity: {
 		value: "Unknown",

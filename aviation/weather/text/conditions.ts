@@ -20,13 +20,17 @@ export function speakCategory(category: FlightCategory | null): string {
 	return category ? SPOKEN_CATEGORIES[category] : "category unknown";
 }
 
-/** Returns "270° 14G22 kt • 10 SM • BKN 8,000". */
+function labelMissingValue(label: string, text: string): string {
+	return text === DASH ? `${label} ${DASH}` : text;
+}
+
+/** Returns "270° 14G22 kt • 10 SM • BKN 8,000". A missing value reads "Visibility –". */
 export function formatSummary(conditions: Conditions, options: WindOptions): string {
 	const { wind, visibility } = conditions;
 	return joinDetails([
-		formatWind(wind, options),
-		formatVisibility(visibility),
-		formatSky(conditions),
+		labelMissingValue("Wind", formatWind(wind, options)),
+		labelMissingValue("Visibility", formatVisibility(visibility)),
+		labelMissingValue("Ceiling", formatSky(conditions)),
 	]);
 }
 

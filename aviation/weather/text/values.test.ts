@@ -28,7 +28,7 @@ test.each([
 	["04005KT M1/4SM VV000", "040° 5 kt • <¼ SM • VV 0"],
 	["47005KT 8000 FEW010 BKN///", "– 5 kt • 4.9 SM • BKN –"],
 	["18005KT 1 1/8SM SCT040", "180° 5 kt • 1 1/8 SM • SCT 4,000"],
-	["NIL", "– • – • –"],
+	["NIL", "Wind – • Visibility – • Ceiling –"],
 ])("the summary of %s is %s", (groups, expected) => {
 	expect(formatSummary(createMetar(groups), options)).toBe(expected);
 });
