@@ -1,4 +1,4 @@
-import type { AircraftClass } from "./aircraftClasses";
+import { parseAircraftClass, type AircraftClass } from "./aircraftClasses";
 import type { DateOrder } from "./dates";
 import { hasInstrumentActivity, hasTakeoffOrLanding } from "./flightActivity";
 import type { FlightRow, ImportAnswers, Logbook } from "./types";
@@ -18,7 +18,7 @@ export interface ImportContext {
 	logbook: Logbook;
 	/** Null until the file or an answer settles it. */
 	dateOrder: DateOrder | null;
-	/** Null when the file names no class, or several and none is chosen. */
+	/** Null when neither the log nor the file names a class, or none of several is chosen. */
 	trackedClass: AircraftClass | null;
 	isConfirmed(questionId: YesNoQuestionId): boolean;
 }
@@ -29,24 +29,32 @@ export interface Exclusion {
 	excludesInstrument: boolean;
 }
 
-export function applyAnswers(logbook: Logbook, answers: ImportAnswers): ImportContext {
-	const { dateOrder, fleet } = logbook;
+function findTrackedClass(
+	{ fleet, history }: Logbook,
+	answers: ImportAnswers,
+): AircraftClass | null {
+	if (history.aircraftClass !== null) return parseAircraftClass(history.aircraftClass);
 	const isTracked = ({ label }: AircraftClass) =>
 		fleet.classes.length === 1 || label === answers.aircraftClass;
+	return fleet.classes.find(isTracked) ?? null;
+}
+
+export function applyAnswers(logbook: Logbook, answers: ImportAnswers): ImportContext {
+	const { dateOrder } = logbook;
 	return {
 		logbook,
 		dateOrder: dateOrder.isSettled
 			? dateOrder.order
 			: (dateOrder.candidates.find((order) => order === answers.dateOrder) ?? null),
-		trackedClass: fleet.classes.find(isTracked) ?? null,
+		trackedClass: findTrackedClass(logbook, answers),
 		isConfirmed: (questionId) => answers[questionId] === "yes",
 	};
 }
 
-/** True when aircraft without a class may be of another class than the rest of the file. */
-export function hasDoubtfulAircraft({ fleet }: Logbook): boolean {
+/** True when aircraft without a class may differ in class from the log or the rest of the file. */
+export function hasDoubtfulAircraft({ fleet, history }: Logbook): boolean {
 	const typeCount = fleet.unclassifiedTypeNames.length;
-	return typeCount > 0 && typeCount + fleet.classes.length > 1;
+	return typeCount > 0 && (history.aircraftClass !== null || typeCount + fleet.classes.length > 1);
 }
 
 function isTrackedType(typeName: string, { logbook, isConfirmed }: ImportContext): boolean {

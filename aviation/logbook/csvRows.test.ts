@@ -22,12 +22,33 @@ test("an unclosed quotation mark affects only its own line", () => {
 	]);
 });
 
+test("a long multi-line cell after a malformed row stays whole", () => {
+	const remark = "line\n".repeat(2000);
+	expect(listRows(`1,"a" b\n2,"${remark}"\n3,x`)[1].cells).toEqual(["2", remark]);
+});
+
+test.each(['"Steep" turns', '"Steep turns'])(
+	"%s on every row is not parsed over and over",
+	(remark) => {
+		const text = `2026-12-05,N0AAA,3,3,${remark}\n`.repeat(2000);
+		const parse = jest.spyOn(Papa, "parse");
+		expect(listRows(text)).toHaveLength(2000);
+		const parsedLength = parse.mock.calls.reduce((sum, [input]) => sum + input.length, 0);
+		parse.mockRestore();
+		expect(parsedLength).toBeLessThan(10 * text.length);
+	},
+);
+
 test("a window boundary at any position changes no row", () => {
 	const cell = fc.string({ unit: fc.constantFrom("a", " ", ",", '"', "\n", "\r"), maxLength: 6 });
 	const rows = fc.array(fc.tuple(cell, cell), { minLength: 4 });
+	const fillerLength = fc.oneof(
+		fc.nat(400),
+		fc.integer({ min: WINDOW_LENGTH - 67, max: WINDOW_LENGTH - 7 }),
+	);
 	fc.assert(
-		fc.property(rows, fc.nat(60), fc.constantFrom("\n", "\r\n"), (lastRows, distance, newline) => {
-			const expected = [["a", "b"], ["c", "x".repeat(WINDOW_LENGTH - 7 - distance)], ...lastRows];
+		fc.property(rows, fillerLength, fc.constantFrom("\n", "\r\n"), (lastRows, length, newline) => {
+			const expected = [["a", "b"], ["c", "x".repeat(length)], ...lastRows];
 			const text = Papa.unparse(expected, { newline });
 			expect(listRows(text).map((row) => row.cells)).toEqual(expected);
 		}),

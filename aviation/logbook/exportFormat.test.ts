@@ -26,15 +26,15 @@ const entryArbitrary = fc.record({
 });
 const logArbitrary = fc.array(entryArbitrary, { minLength: 1 });
 
-function getExportedNote(note) {
-	const csv = exportLogCsv([{ ...EMPTY_ENTRY_FIELDS, date: TODAY, type: "ipc", note }]);
+async function getExportedNote(note) {
+	const csv = await exportLogCsv([{ ...EMPTY_ENTRY_FIELDS, date: TODAY, type: "ipc", note }]);
 	return Papa.parse(csv, { header: true, delimiter: "," }).data[0].Note;
 }
 
 test("export then import gives the same log", async () => {
 	await fc.assert(
 		fc.asyncProperty(logArbitrary, async (log) => {
-			expect((await importLogbook(exportLogCsv(log))).newEntries).toEqual(log);
+			expect((await importLogbook(await exportLogCsv(log))).newEntries).toEqual(log);
 		}),
 		{ numRuns: 500 },
 	);
@@ -44,20 +44,22 @@ test("importing an export into its own log adds nothing", async () => {
 	await fc.assert(
 		fc.asyncProperty(logArbitrary, async (log) => {
 			const existingEntries = [...log].reverse();
-			expect((await importLogbook(exportLogCsv(log), { existingEntries })).entries).toEqual([]);
+			expect((await importLogbook(await exportLogCsv(log), { existingEntries })).entries).toEqual(
+				[],
+			);
 		}),
 	);
 });
 
 test.each(["=1+1", "+1", "-5 °C", "@home", "\tx", "\rx", "=1\n+1", " =1"])(
 	"a spreadsheet reads the note %j as text",
-	(note) => {
-		expect(getExportedNote(note)).toBe(`'${note}`);
+	async (note) => {
+		expect(await getExportedNote(note)).toBe(`'${note}`);
 	},
 );
 
-test.each(["Smooth", "'twas smooth", "1+1=2"])("leaves the note %j unchanged", (note) => {
-	expect(getExportedNote(note)).toBe(note);
+test.each(["Smooth", "'twas smooth", "1+1=2"])("leaves the note %j unchanged", async (note) => {
+	expect(await getExportedNote(note)).toBe(note);
 });
 
 test.each([
@@ -66,7 +68,7 @@ test.each([
 	["2026-12-05,medical,0,0,no,no,600,", "from 1 to 120"],
 	[`2026-12-05,ipc,0,0,no,no,,${"x".repeat(2001)}`, "over 2,000 characters"],
 ])("reports edited row %#", async (row, reason) => {
-	expect(await importLogbook(exportLogCsv([]) + row)).toMatchObject({
+	expect(await importLogbook((await exportLogCsv([])) + row)).toMatchObject({
 		entries: [],
 		skippedRows: [{ lineNumber: 2, reason: expect.stringContaining(reason) }],
 	});

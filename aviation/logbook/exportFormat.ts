@@ -8,7 +8,8 @@ import {
 import { formatInteger } from "@/utils/text";
 import { normalizeCell, quoteCell } from "./cells";
 import type { RowValues } from "./rowValues";
-import type { EntryRow } from "./types";
+import { visitChunks } from "./slices";
+import type { EntryRow, ProgressCallback } from "./types";
 
 const HEADER_CELLS = [
 	"Date",
@@ -27,9 +28,8 @@ const HEADER_CELLS = [
  */
 const FORMULA_PATTERN = /^['\s]*[=+\-@\t\r]/;
 
-/** Returns the log as CSV, in the given order. The byte-order mark makes Excel read UTF-8. */
-export function exportLogCsv(entries: readonly LogEntryDraft[]): string {
-	const rows = entries.map((entry) => [
+function createCells(entry: LogEntryDraft): unknown[] {
+	return [
 		entry.date,
 		entry.type,
 		entry.count,
@@ -38,13 +38,26 @@ export function exportLogCsv(entries: readonly LogEntryDraft[]): string {
 		entry.interceptTrack ? "yes" : "no",
 		entry.validMonths,
 		entry.note,
-	]);
-	const csv = Papa.unparse([HEADER_CELLS, ...rows], {
+	];
+}
+
+function formatRows(rows: unknown[][]): string {
+	const csv = Papa.unparse(rows, {
 		escapeFormulae: FORMULA_PATTERN,
 		// A spreadsheet may also split at semicolons and tabs, which would start a new cell.
 		quotes: HEADER_CELLS.map((name) => name === "Note"),
 	});
-	return `${Papa.BYTE_ORDER_MARK}${csv}\r\n`;
+	return `${csv}\r\n`;
+}
+
+/** Returns the log as CSV, in the given order. The byte-order mark makes Excel read UTF-8. */
+export async function exportLogCsv(
+	entries: readonly LogEntryDraft[],
+	onProgress?: ProgressCallback,
+): Promise<string> {
+	const parts = [Papa.BYTE_ORDER_MARK, formatRows([HEADER_CELLS])];
+	await visitChunks(entries, onProgress, (chunk) => parts.push(formatRows(chunk.map(createCells))));
+	return parts.join("");
 }
 
 function unescapeNote(cell: string): string {

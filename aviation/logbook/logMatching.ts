@@ -4,8 +4,8 @@
 import { isLandingKey } from "@/aviation/currency/items";
 import type { LogEntryDraft } from "@/aviation/currency/logEntry";
 import type { CalendarDate } from "@/utils/calendar";
-import { DATE_ORDERS } from "./dates";
-import type { DatedRow } from "./types";
+import { DATE_ORDERS, type DateOrder } from "./dates";
+import type { DatedRow, Logbook } from "./types";
 
 /** The part of an entry that has not been matched yet. */
 type Remainder = Pick<LogEntryDraft, "type" | "count" | "takeoffs" | "holding" | "interceptTrack">;
@@ -102,21 +102,23 @@ const matchAcrossDayAndNight: MatchPass = (candidate, logIndex) => {
 	}
 };
 
-/** An earlier import may have read the same file with day and month swapped. */
-const matchOtherDateOrders: MatchPass = (candidate, logIndex) => {
-	for (const order of DATE_ORDERS) {
-		const date = candidate.row.dateCell[order];
-		if (!date || date === candidate.entry.date) continue;
-		const isReduced = cancelMatches(candidate, logIndex.get(date), isSameKind);
-		if (isReduced || candidate.isAlreadyLogged) {
-			candidate.conflict =
-				"Your log has this flight with its date read in another order. If that date is wrong, delete the entry and import again.";
+export const DATE_ORDER_CONFLICT =
+	"Your log has this flight with its date read in another order. If that date is wrong, undo that import and import again.";
+
+/** An earlier import may have read the same flights with day and month swapped. */
+function createDateOrderPass(dateOrders: readonly DateOrder[]): MatchPass {
+	return (candidate, logIndex) => {
+		for (const order of dateOrders) {
+			const date = candidate.row.dateCell[order];
+			if (!date || date === candidate.entry.date) continue;
+			const isReduced = cancelMatches(candidate, logIndex.get(date), isSameKind);
+			if (isReduced || candidate.isAlreadyLogged) candidate.conflict = DATE_ORDER_CONFLICT;
 		}
-	}
-};
+	};
+}
 
 /** Closest match first. Run each pass over every unmatched candidate before the next. */
-export function listMatchPasses(isDateOrderSettled: boolean): MatchPass[] {
-	const passes = [matchSameCounts, matchSameType, matchAcrossDayAndNight];
-	return isDateOrderSettled ? passes : [...passes, matchOtherDateOrders];
+export function listMatchPasses({ dateOrder, history }: Logbook): MatchPass[] {
+	const dateOrders = dateOrder.isSettled ? history.chosenDateOrders : DATE_ORDERS;
+	return [matchSameCounts, matchSameType, matchAcrossDayAndNight, createDateOrderPass(dateOrders)];
 }

@@ -11,7 +11,7 @@ import { memoizeByText } from "./memoize";
 import { describeNonFlightRow, describeUndatedRow } from "./nonFlightRows";
 import { LogbookError, NO_FLIGHTS_MESSAGE, NO_HEADER_MESSAGE } from "./refusals";
 import { createRowReader, type RowValues } from "./rowValues";
-import type { EntryRow, FlightRow, Logbook, RowNotice } from "./types";
+import type { EntryRow, FlightRow, ImportHistory, Logbook, RowNotice } from "./types";
 
 /** Each of a flight's entries repeats its note, so full remarks would multiply the stored size. */
 const MAX_FLIGHT_NOTE_LENGTH = 200;
@@ -23,7 +23,7 @@ export interface LogbookBuilder {
 }
 
 /** Sorts a file's rows, in order, into headers, aircraft, flights, entries and skipped rows. */
-export function createLogbookBuilder(today: CalendarDate): LogbookBuilder {
+export function createLogbookBuilder(today: CalendarDate, history: ImportHistory): LogbookBuilder {
 	const flightRows: FlightRow[] = [];
 	const entryRows: EntryRow[] = [];
 	const skippedRows: RowNotice[] = [];
@@ -96,6 +96,7 @@ export function createLogbookBuilder(today: CalendarDate): LogbookBuilder {
 			}
 			return {
 				today,
+				history,
 				columnNames: [...columnNames],
 				flightRows,
 				entryRows,

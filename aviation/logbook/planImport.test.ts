@@ -28,7 +28,7 @@ test("summarizes what counts in the file", async () => {
 	expect(found).toEqual({
 		rowCount: 3,
 		firstDate: "2026-11-02",
-		lastDate: "2026-12-20",
+		newestEntry: expect.objectContaining({ date: "2026-12-20" }),
 		totals: { night: 3, day: 0, instrument: 6, ipc: 0, medical: 0, review: 1, refresher: 0 },
 		holdCount: 1,
 	});

@@ -2,10 +2,12 @@ import type { LogEntryDraft } from "@/aviation/currency/logEntry";
 import type { CalendarDate } from "@/utils/calendar";
 import { applyAnswers, findExclusion, isAffectedByExclusion, type ImportContext } from "./answers";
 import { quoteCell } from "./cells";
+import type { DateOrder } from "./dates";
 import { createFlightEntries } from "./flightEntries";
 import {
 	addToLogIndex,
 	createCandidate,
+	DATE_ORDER_CONFLICT,
 	listMatchPasses,
 	type Candidate,
 	type LogIndex,
@@ -28,6 +30,12 @@ export interface ImportPlan {
 	/** Entries of the file that the log already holds in full. */
 	alreadyLoggedCount: number;
 	found: ImportSummary;
+	/** Label of the class whose landings count; null when neither the log nor the file names one. */
+	aircraftClass: string | null;
+	/** Null when the file settles the order itself. */
+	chosenDateOrder: DateOrder | null;
+	/** True when the log holds some of the file's flights with their dates read in another order. */
+	hasDateOrderConflict: boolean;
 	/** The file's columns that were read; all others were ignored. */
 	columnNames: string[];
 	/** Rows of which nothing counts, in line order. */
@@ -83,8 +91,7 @@ export async function planImport(
 	if (question) throw new Error(`answers has no valid value for question "${question.id}"`);
 
 	const context = applyAnswers(logbook, answers);
-	const matchPasses =
-		existingEntries.length > 0 ? listMatchPasses(logbook.dateOrder.isSettled) : [];
+	const matchPasses = existingEntries.length > 0 ? listMatchPasses(logbook) : [];
 	// Converting, indexing and collecting are one stage each.
 	const runStage = createStageRunner(matchPasses.length + 3, onProgress);
 	const found = createEmptySummary();
@@ -122,6 +129,9 @@ export async function planImport(
 		newEntries,
 		alreadyLoggedCount: candidates.length - newEntries.length,
 		found,
+		aircraftClass: context.trackedClass?.label ?? null,
+		chosenDateOrder: logbook.dateOrder.isSettled ? null : context.dateOrder,
+		hasDateOrderConflict: partialRows.some(({ reason }) => reason === DATE_ORDER_CONFLICT),
 		columnNames: logbook.columnNames,
 		skippedRows: skippedRows.sort(compareByLine),
 		partialRows: partialRows

@@ -115,12 +115,11 @@ function listAircraftTypeQuestions(context: ImportContext): ImportQuestion[] {
 		: "the class that you want to track";
 	const createQuestion = (id: YesNoQuestionId, names: readonly string[]) => {
 		const aircraft = joinWithAnd(names.map((name) => name || "aircraft with no type"));
+		const flights = names.some(Boolean)
+			? `flights in the ${aircraft}`
+			: "flights without an aircraft type";
 		const detail = `${ONE_CLASS_DETAIL} The file gives no class for these flights.`;
-		return createYesNoQuestion(
-			id,
-			`Were all your flights in the ${aircraft} in ${className}?`,
-			detail,
-		);
+		return createYesNoQuestion(id, `Were all your ${flights} in ${className}?`, detail);
 	};
 	const needsEachType = typeNames.length > 1 && !context.isConfirmed("sameClass");
 	return [

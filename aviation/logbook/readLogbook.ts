@@ -10,14 +10,16 @@ import {
 	NO_HEADER_MESSAGE,
 	TOO_MANY_ROWS_MESSAGE,
 } from "./refusals";
-import type { Logbook, ProgressCallback } from "./types";
+import type { ImportHistory, Logbook, ProgressCallback } from "./types";
 
 const DELIMITERS = [",", "\t", ";", "|"];
 const MAX_LINES_ABOVE_HEADER = 50;
-const ROWS_PER_SLICE = 250;
+const ROWS_PER_SLICE = 100;
+const EMPTY_HISTORY: ImportHistory = { aircraftClass: null, chosenDateOrders: [] };
 
 interface ReadOptions {
 	today: CalendarDate;
+	history?: ImportHistory;
 	onProgress?: ProgressCallback;
 }
 
@@ -34,14 +36,14 @@ function hasHeaderRow(text: string, delimiter: string): boolean {
 /** Parses a logbook file. Rejects with a LogbookError when the whole file is unusable. */
 export async function readLogbook(
 	text: string,
-	{ today, onProgress }: ReadOptions,
+	{ today, history = EMPTY_HISTORY, onProgress }: ReadOptions,
 ): Promise<Logbook> {
 	assertSupportedText(text);
 	// Papa Parse's own guess is misled by title rows and by the semicolons in packed approaches.
 	const delimiter = DELIMITERS.find((candidate) => hasHeaderRow(text, candidate));
 	if (!delimiter) throw new LogbookError(NO_HEADER_MESSAGE);
 
-	const builder = createLogbookBuilder(today);
+	const builder = createLogbookBuilder(today, history);
 	let rowCount = 0;
 	let filledRowCount = 0;
 	for (const row of iterateCsvRows(text, delimiter)) {

@@ -1,9 +1,7 @@
 import { readFileSync } from "node:fs";
 import Papa from "papaparse";
-import { EMPTY_ENTRY_FIELDS } from "@/aviation/currency/logEntry";
 import { importLogbook } from "@/test/support/logbookImport";
 import { countDaysBetween, formatCalendarDate, isCalendarDate } from "@/utils/calendar";
-import { exportLogCsv } from ".";
 
 const readSample = (fileName) => readFileSync(`test/cases/logbooks/${fileName}`, "utf8");
 
@@ -37,10 +35,12 @@ const SAMPLES = [
 	},
 	{
 		name: "Tiedown",
-		text: exportLogCsv([
-			{ ...EMPTY_ENTRY_FIELDS, date: "2026-03-04", type: "medical", validMonths: 60 },
-			{ ...EMPTY_ENTRY_FIELDS, date: "2026-12-05", type: "instrument", count: 2, holding: true },
-		]),
+		text: [
+			'\uFEFFDate,Tiedown Entry,Count,Takeoffs,Holding,Intercept/Track,Valid Months,"Note"',
+			'2026-03-04,medical,0,0,no,no,60,""',
+			'2026-12-05,instrument,2,0,yes,no,,""',
+			"",
+		].join("\r\n"),
 		expected: ["2026-03-04 medical", "2026-12-05 instrument 2 hold"],
 	},
 ];

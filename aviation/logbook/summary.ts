@@ -7,7 +7,7 @@ export interface ImportSummary {
 	/** Rows that gave at least one entry. */
 	rowCount: number;
 	firstDate: CalendarDate | null;
-	lastDate: CalendarDate | null;
+	newestEntry: LogEntryDraft | null;
 	/** Landings for "day" and "night", approaches for "instrument", otherwise entries. */
 	totals: Record<LogEntryType, number>;
 	/** Entries with holding. */
@@ -16,7 +16,7 @@ export interface ImportSummary {
 
 export function createEmptySummary(): ImportSummary {
 	const totals = { night: 0, day: 0, instrument: 0, ipc: 0, medical: 0, review: 0, refresher: 0 };
-	return { rowCount: 0, firstDate: null, lastDate: null, totals, holdCount: 0 };
+	return { rowCount: 0, firstDate: null, newestEntry: null, totals, holdCount: 0 };
 }
 
 export function addToSummary(summary: ImportSummary, entry: LogEntryDraft): void {
@@ -25,5 +25,5 @@ export function addToSummary(summary: ImportSummary, entry: LogEntryDraft): void
 	summary.totals[type] += hasCount ? entry.count : 1;
 	if (entry.holding) summary.holdCount++;
 	if (!summary.firstDate || date < summary.firstDate) summary.firstDate = date;
-	if (!summary.lastDate || date > summary.lastDate) summary.lastDate = date;
+	if (!summary.newestEntry || date > summary.newestEntry.date) summary.newestEntry = entry;
 }

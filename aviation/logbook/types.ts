@@ -1,7 +1,7 @@
 import type { LogEntryDraft } from "@/aviation/currency/logEntry";
 import type { CalendarDate } from "@/utils/calendar";
 import type { Aircraft, Fleet } from "./aircraft";
-import type { DateCell, DateOrderResult } from "./dates";
+import type { DateCell, DateOrder, DateOrderResult } from "./dates";
 import type { FlightActivity } from "./flightActivity";
 
 /** Awaited between slices of work with a `fraction` from 0 to 1. Throwing cancels the work. */
@@ -31,9 +31,17 @@ export interface EntryRow extends DatedRow {
 	content: Omit<LogEntryDraft, "date">;
 }
 
+/** What earlier imports into the same log have decided. */
+export interface ImportHistory {
+	/** Label of the class that the log tracks. */
+	aircraftClass: string | null;
+	chosenDateOrders: readonly DateOrder[];
+}
+
 /** A parsed file, before any question is answered. */
 export interface Logbook {
 	today: CalendarDate;
+	history: ImportHistory;
 	columnNames: string[];
 	flightRows: FlightRow[];
 	entryRows: EntryRow[];

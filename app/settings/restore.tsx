@@ -1,0 +1,67 @@
+import { useState } from "react";
+import { AppText } from "@/components/common/AppText";
+import { Column } from "@/components/common/Column";
+import { InlineError } from "@/components/common/InlineError";
+import { TextButton } from "@/components/controls/TextButton";
+import { Page } from "@/components/page/Page";
+import { ProgressPage } from "@/components/transfer/ProgressPage";
+import { RestorePreviewPage } from "@/components/transfer/RestorePreviewPage";
+import { returnToTab } from "@/components/transfer/returnToTab";
+import { useTransferTask } from "@/components/transfer/useTransferTask";
+import { useShowToast } from "@/contexts/ToastContext";
+import { useAppDispatch } from "@/store/hooks";
+import { previewRestore, restoreBackup, type RestorePreview } from "@/store/transfer/restoreThunks";
+
+const TITLE = "Restore a Backup";
+
+export default function RestoreScreen() {
+	const dispatch = useAppDispatch();
+	const showToast = useShowToast();
+	const { progress, errorMessage, cancelTask, pickAndReadFile, runSave } = useTransferTask();
+	const [preview, setPreview] = useState<RestorePreview | null>(null);
+
+	async function chooseBackup(): Promise<void> {
+		setPreview(
+			await pickAndReadFile((file, onProgress) => dispatch(previewRestore(file, onProgress))),
+		);
+	}
+
+	function closePreview(): void {
+		cancelTask();
+		setPreview(null);
+	}
+
+	async function confirmRestore({ backup }: RestorePreview): Promise<void> {
+		const isSaved = await runSave("Restoring", () => dispatch(restoreBackup(backup)));
+		if (!isSaved) return;
+		showToast({ message: "Backup restored" });
+		returnToTab("/");
+	}
+
+	if (progress) return <ProgressPage title={TITLE} progress={progress} onCancel={cancelTask} />;
+	if (preview) {
+		return (
+			<RestorePreviewPage
+				preview={preview}
+				errorMessage={errorMessage}
+				onRestore={() => confirmRestore(preview)}
+				onBack={closePreview}
+			/>
+		);
+	}
+	return (
+		<Page title={TITLE}>
+			<AppText variant="title">
+				A backup made by Tiedown replaces the log, favorites, minimums and settings on this phone.
+			</AppText>
+			<Column gap="small">
+				<TextButton
+					label="Choose a Backup"
+					detail="You see what it holds before anything changes."
+					onPress={chooseBackup}
+				/>
+				<InlineError message={errorMessage} />
+			</Column>
+		</Page>
+	);
+}
