@@ -34,23 +34,9 @@ function withWatchResources(config) {
 	]);
 }
 
-function ensurePackageReference(project) {
-	const references = (project.rootObject.props.packageReferences ??= []);
-	const existingReference = references.find(({ props }) => props.relativePath === PACKAGE_PATH);
-	if (existingReference) return existingReference;
-	const reference = XCLocalSwiftPackageReference.create(project, { relativePath: PACKAGE_PATH });
-	references.push(reference);
-	return reference;
-}
-
-function linkProduct(project, target, productName) {
-	const dependencies = (target.props.packageProductDependencies ??= []);
-	if (dependencies.some(({ props }) => props.productName === productName)) return;
-	const productRef = XCSwiftPackageProductDependency.create(project, {
-		package: ensurePackageReference(project),
-		productName,
-	});
-	dependencies.push(productRef);
+function linkProduct(project, target, product) {
+	const productRef = XCSwiftPackageProductDependency.create(project, product);
+	(target.props.packageProductDependencies ??= []).push(productRef);
 	target.getFrameworksBuildPhase().props.files.push(PBXBuildFile.create(project, { productRef }));
 }
 
@@ -61,12 +47,18 @@ function withWatchPackage(config) {
 		mod: "xcodeProjectBeta2",
 		action(modConfig) {
 			const project = modConfig.modResults;
+			const reference = XCLocalSwiftPackageReference.create(project, {
+				relativePath: PACKAGE_PATH,
+			});
+			(project.rootObject.props.packageReferences ??= []).push(reference);
 			for (const [targetName, productNames] of Object.entries(PRODUCTS_BY_TARGET)) {
 				const target = project.rootObject.props.targets.find(
 					({ props }) => props.name === targetName,
 				);
 				target.setBuildSetting("TIEDOWN_APP_GROUP", getAppGroup(modConfig));
-				for (const productName of productNames) linkProduct(project, target, productName);
+				for (const productName of productNames) {
+					linkProduct(project, target, { package: reference, productName });
+				}
 			}
 			return modConfig;
 		},

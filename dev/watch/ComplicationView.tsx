@@ -33,7 +33,7 @@ function CircularGauge({ text, caption, fraction, color }: Gauge) {
 			) : (
 				<Arc path={CIRCULAR_ARC} fraction={fraction} />
 			)}
-			<text x={31} y={fraction === null ? 27 : 31} fontSize={Math.min(22, 82 / text.length)}>
+			<text x={31} y={fraction === null ? 27 : 31} fontSize={Math.min(22, 92 / (text.length + 1))}>
 				{text}
 			</text>
 			<text x={31} y={fraction === null ? 45 : 55} fontSize={10}>

@@ -1,7 +1,7 @@
 import { deviceChanged } from "@/store/device/deviceSlice";
 import { favoriteAdded } from "@/store/favorites/favoritesSlice";
-import { entriesImported } from "@/store/log/logSlice";
-import { rootReducer } from "@/store/rootReducer";
+import { logSlice } from "@/store/log/logSlice";
+import { rootReducer, slicesReplaced } from "@/store/rootReducer";
 import type { RootState } from "@/store/types";
 import { weatherReplaced } from "@/store/weather/weatherSlice";
 import { HOUR_MS } from "@/utils/time";
@@ -26,7 +26,7 @@ export async function createSamplePhoneState(entryCount: number, seed: number): 
 	const actions = [
 		favoriteAdded({ airport }),
 		weatherReplaced([weather]),
-		entriesImported({ fileName: "sample.csv", createdAt: now, entries, ifrAnswer: null }),
+		slicesReplaced({ log: { ...logSlice.getInitialState(), entries } }),
 	];
 	return actions.reduce(rootReducer, rootReducer(undefined, deviceChanged({ now })));
 }

@@ -11,9 +11,10 @@ import {
 } from "@/test/support/weatherFixtures";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
 import { favoriteAdded } from "../favorites/favoritesSlice";
-import { entriesImported, entrySaved } from "../log/logSlice";
+import { entrySaved } from "../log/logSlice";
 import { minimumsSaved } from "../minimums/minimumsSlice";
 import { storageChanged } from "../persistence/storageSlice";
+import { slicesReplaced } from "../rootReducer";
 import { settingsChanged } from "../settings/settingsSlice";
 import { selectWatchStatusText } from "./statusText";
 import { syncRequested } from "./watchSlice";
@@ -70,9 +71,7 @@ describe("snapshots", () => {
 			...createSampleLog({ entryCount: 19_999, today: "2026-06-01", seed: 1 }),
 			createNightEntry("2026-12-28"),
 		];
-		await phone.dispatch(
-			entriesImported({ fileName: "log.csv", createdAt: NOW, entries, ifrAnswer: null }),
-		);
+		await phone.dispatch(slicesReplaced({ log: { ...phone.getState().log, entries } }));
 		await runSyncCycle(phone);
 		expect(getWatchText(phone)).toContain("Night | 80 d");
 	});

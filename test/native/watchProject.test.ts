@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { existsSync, readdirSync } from "node:fs";
 import { join } from "node:path";
 import { XcodeProject } from "@bacons/xcode";
@@ -103,6 +104,15 @@ test("the widget has a descriptor for each complication", () => {
 	expect(
 		listFiles("targets/watch-widget/generated").filter((name) => name.endsWith(".json")),
 	).toHaveLength(16);
+});
+
+test("the phone app autolinks the watch link module", () => {
+	const output = execFileSync(
+		"npx",
+		["expo-modules-autolinking", "resolve", "--platform", "apple", "--json"],
+		{ cwd: prebuild.directory, encoding: "utf8" },
+	);
+	expect(output).toContain('"WatchLinkModule"');
 });
 
 test("prebuild says that QuickJS is missing", () => {

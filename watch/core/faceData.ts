@@ -15,6 +15,7 @@ export interface FaceContext {
 	state: WatchState;
 	now: Timestamp;
 	options: DisplayOptions;
+	canNotify: boolean;
 }
 
 export interface EmptyState {

@@ -36,7 +36,12 @@ export function handleEvent({ state: stateText, event, ...environment }: CoreInp
 	const { now } = environment;
 	const previousState = restoreState(stateText, environment);
 	const { state, effects = [], requests = [] } = applyEvent(previousState, event, environment);
-	const context = state && { state, now, options: getDisplayOptions(state, environment) };
+	const context = state && {
+		state,
+		now,
+		options: getDisplayOptions(state, environment),
+		canNotify: environment.device.canNotify,
+	};
 	return {
 		state: JSON.stringify(state),
 		effects,

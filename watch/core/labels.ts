@@ -6,11 +6,10 @@ import type { RiseAndSet } from "@/aviation/sky/riseAndSet";
 import type { MoonPhase } from "@/aviation/sky/moonPhase";
 import { formatIllumination, listRiseAndSetTexts } from "@/aviation/sky/skyText";
 import { speakAltimeter } from "@/aviation/weather/text/altimeter";
-import { speakTimeline } from "@/aviation/weather/text/forecast";
 import { speakFeet } from "@/aviation/weather/text/sky";
 import type { DisplayOptions } from "@/utils/displayOptions";
 import { capitalizeFirst } from "@/utils/text";
-import type { EmptyState, ForecastData, MetarData } from "./faceData";
+import type { EmptyState, MetarData } from "./faceData";
 
 export function joinSentences(sentences: readonly (string | null | undefined)[]): string {
 	return sentences.filter(Boolean).join(". ");
@@ -39,10 +38,6 @@ export function speakDensityAltitude({ status }: MetarData): string {
 		status,
 		`Density altitude ${speakFeet(densityAltitudeFt)}, field elevation ${speakFeet(elevationFt)}`,
 	);
-}
-
-export function speakForecast({ airport, timeline, now, options }: ForecastData): string {
-	return joinSentences([`${airport.code} forecast`, speakTimeline(timeline, now, options)]);
 }
 
 export function speakMoonPhase(moonPhase: MoonPhase): string {

@@ -1,3 +1,4 @@
+import { isAnchorKey } from "@/aviation/currency/items";
 import { getNextExpiry } from "@/aviation/currency/nextExpiry";
 import { getWatchText } from "@/aviation/currency/statusText";
 import type { CurrencyStatus } from "@/aviation/currency/types";
@@ -24,9 +25,11 @@ function buildNightFace({ statuses }: CurrencyData): ComplicationFace | EmptySta
 	const status = statuses.find(({ key }) => key === "night");
 	if (!status) return CURRENCY_HIDDEN;
 	const { value, spoken } = getWatchText(status);
+	// "Not current" is too long for a circle.
+	const notCurrentText = status.state === "lapsed" ? value : "No";
 	return {
 		content: createGauge(
-			String(status.daysLeft ?? value),
+			String(status.daysLeft ?? notCurrentText),
 			COMPLICATIONS.nightCurrency.caption,
 			status.meterFraction,
 		),
@@ -34,9 +37,9 @@ function buildNightFace({ statuses }: CurrencyData): ComplicationFace | EmptySta
 	};
 }
 
-/** Sorts items that are not current first, then by days left, then those never logged. */
-function getUrgencyRank({ daysLeft, reason }: CurrencyStatus): number {
-	return reason === "notLogged" ? Number.MAX_SAFE_INTEGER : (daysLeft ?? -1);
+/** Sorts items that are not current first, then by days left, then anchors never logged. */
+function getUrgencyRank({ key, daysLeft, reason }: CurrencyStatus): number {
+	return reason === "notLogged" && isAnchorKey(key) ? Number.MAX_SAFE_INTEGER : (daysLeft ?? -1);
 }
 
 function buildSummaryFace({ statuses }: CurrencyData): ComplicationFace {

@@ -1,5 +1,6 @@
 import { findWorstConditions, isTemporary, splitAtChanges } from "@/aviation/weather/forecast";
 import { formatCategory } from "@/aviation/weather/text/conditions";
+import { speakTimeline } from "@/aviation/weather/text/forecast";
 import type { TafPeriod } from "@/aviation/weather/types";
 import { joinDetails } from "@/utils/text";
 import { HOUR_MS } from "@/utils/time";
@@ -7,7 +8,7 @@ import { formatClockTime, getForeignZoneName } from "@/utils/timeText";
 import { drawForecastBar } from "../drawings/forecastBar";
 import { selectForecastData, type FaceContext, type ForecastData } from "../faceData";
 import type { ComplicationFace, Drawing, DrawingText } from "../faces";
-import { speakForecast } from "../labels";
+import { joinSentences } from "../labels";
 import { getPrimaryStatus } from "../state";
 import { COLORS, createRow, getCategoryColor } from "../style";
 import { createTimelineBuilder, type Schedule } from "./group";
@@ -65,7 +66,8 @@ function buildForecastFace(data: ForecastData): ComplicationFace {
 		}),
 		createRow("caption", { drawing: drawLabeledBar(data) }),
 	];
-	return { content: { list: { rows } }, label: speakForecast(data) };
+	const label = joinSentences([`${airport.code} forecast`, speakTimeline(timeline, now, options)]);
+	return { content: { list: { rows } }, label };
 }
 
 /** Every period boundary, and every hour, so that the bar keeps starting near the present. */

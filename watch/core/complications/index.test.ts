@@ -174,6 +174,15 @@ describe("values", () => {
 		expect(texts.map(({ text }) => text).join(" ")).toBe("Now IFR 22:00 VFR");
 	});
 
+	test("current anchors do not push flying that was never logged out of the summary", () => {
+		const entries = ["medical", "review", "refresher"].map((type) =>
+			createEntry(type, "2027-01-01", { validMonths: 24 }),
+		);
+		expect(formatRows(getContent("currencySummary", { entries }).list.rows)).toContain(
+			"Night not current",
+		);
+	});
+
 	test("the currency summary leads with what has lapsed", () => {
 		const entries = [
 			createNightEntry("2027-01-01"),

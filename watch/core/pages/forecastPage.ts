@@ -5,13 +5,14 @@ import {
 	formatPeriodStart,
 	formatTransition,
 	formatWorseLater,
+	speakPeriod,
 } from "@/aviation/weather/text/forecast";
 import { formatHazards } from "@/aviation/weather/text/presentWeather";
 import type { TafPeriod } from "@/aviation/weather/types";
 import { drawForecastBar } from "../drawings/forecastBar";
 import type { ForecastData } from "../faceData";
 import type { PageFace, Row } from "../faces";
-import { speakForecast } from "../labels";
+import { joinSentences } from "../labels";
 import { createCaptions, createRow, getCategoryColor } from "../style";
 import { createAirportZoneRow } from "./notices";
 
@@ -37,14 +38,19 @@ function createPeriodRows(period: TafPeriod, { now, options }: ForecastData): Ro
 }
 
 export function buildForecastPage(data: ForecastData): PageFace {
-	const { timeline, now, options } = data;
+	const { airport, timeline, now, options } = data;
+	const worseLater = formatWorseLater(timeline, now, options);
 	return {
 		rows: [
 			createRow("row", { drawing: drawForecastBar(timeline) }),
 			...timeline.periods.flatMap((period) => createPeriodRows(period, data)),
-			...createCaptions([formatWorseLater(timeline, now, options)]),
+			...createCaptions([worseLater]),
 			createAirportZoneRow(data),
 		],
-		label: speakForecast(data),
+		label: joinSentences([
+			airport.code,
+			...timeline.periods.map((period) => speakPeriod(period, now, options)),
+			worseLater,
+		]),
 	};
 }

@@ -96,3 +96,15 @@ test("an entry dated ahead of the watch's day counts once that day comes", () =>
 	watch.sendTick(addMinutes(6 * 60));
 	expect(watch.getPageLines("currency")[0]).toBe("Night | 90 d");
 });
+
+test("the main page says when the watch may not show alerts", () => {
+	const watch = createTestWatch(createSnapshot());
+	watch.device.canNotify = false;
+	watch.sendTick();
+	expect(watch.getPageLines("main")).toContain("No alerts on this watch: notifications are off");
+});
+
+test("the forecast page speaks a thunderstorm that leaves the category VFR", () => {
+	const snapshot = createSnapshot({ taf: "27010KT P6SM SKC TEMPO 0720/0722 TS SCT050CB" });
+	expect(createTestWatch(snapshot).getPage("forecast").label).toContain("thunderstorm");
+});

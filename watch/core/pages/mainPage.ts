@@ -23,7 +23,7 @@ import type { MetarData } from "../faceData";
 import type { PageFace, Row } from "../faces";
 import { joinSentences } from "../labels";
 import { COLORS, createCaptions, createRow, getCategoryColor, getReportColor } from "../style";
-import { createStaleRows, formatUpdateFailure } from "./notices";
+import { createStaleRows, formatPermissionNotice, formatUpdateFailure } from "./notices";
 
 const DISCLAIMER = "Brief with approved sources before you fly.";
 
@@ -56,6 +56,7 @@ function createRunwayRows({ status, metar, options }: MetarData): Row[] {
 export function buildMainPage(data: MetarData): PageFace {
 	const { status, metar, now, options } = data;
 	const updateFailure = formatUpdateFailure(data);
+	const permissionNotice = formatPermissionNotice(data);
 	const limits = `Limits ${formatLimits(status.minimums, options)}`;
 	const runwayNote = status.activeRunway?.components ? ACTIVE_RUNWAY_NOTE : null;
 	// A stale report's age is in the row with its badge.
@@ -69,7 +70,7 @@ export function buildMainPage(data: MetarData): PageFace {
 			...createWeatherRows(data),
 			...createRunwayRows(data),
 			createRow("row", { text: formatMinimumsHeadline(status.minimumsCheck.state) }),
-			...createCaptions(formatCompactMinimumsLines(status, options)),
+			...createCaptions([...formatCompactMinimumsLines(status, options), permissionNotice]),
 			...createCaptions([limits, runwayNote, DISCLAIMER], COLORS.muted),
 		],
 		label: joinSentences([
@@ -77,6 +78,7 @@ export function buildMainPage(data: MetarData): PageFace {
 			updateFailure,
 			speakActiveRunway(status.activeRunway, metar.wind, options),
 			speakMinimums(status, options),
+			permissionNotice,
 			limits,
 			DISCLAIMER,
 		]),

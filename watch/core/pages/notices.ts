@@ -22,3 +22,8 @@ export function createAirportZoneRow({ airport, now, options }: AirportData): Ro
 	const text = joinDetails([airport.code, zoneName && `Times in ${zoneName}`]);
 	return createRow("caption", { text, color: COLORS.muted });
 }
+
+export function formatPermissionNotice({ state, canNotify }: MetarData): string | null {
+	const isBlocked = state.configuration.areAlertsOn && !canNotify;
+	return isBlocked ? "No alerts on this watch: notifications are off" : null;
+}
