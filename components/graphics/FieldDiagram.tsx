@@ -1,4 +1,4 @@
-import { Circle, Path } from "react-native-svg";
+import { Circle, G, Path, Rect } from "react-native-svg";
 import type { Point, RunwaySegment } from "@/aviation/airports/runwayLayout";
 import type { Runway } from "@/aviation/airports/types";
 import { usePalette } from "@/contexts/ThemeContext";
@@ -46,7 +46,7 @@ function layOutLabels(segments: readonly RunwaySegment[]) {
 }
 
 export function FieldDiagram({ segments, activeRunway, windDirectionDeg }: FieldDiagramProps) {
-	const { foreground, faint } = usePalette();
+	const { foreground, background, faint } = usePalette();
 	const activeSegments = segments.filter(({ runway }) => runway === activeRunway);
 	const otherSegments = segments.filter(({ runway }) => runway !== activeRunway);
 	return (
@@ -63,15 +63,23 @@ export function FieldDiagram({ segments, activeRunway, windDirectionDeg }: Field
 				strokeWidth={2.2}
 			/>
 			{layOutLabels([...activeSegments, ...otherSegments]).map(({ x, y, ident, runway }, index) => (
-				<GraphicLabel
-					key={index}
-					x={x}
-					y={y}
-					fontSize={LABEL_FONT_SIZE}
-					color={runway === activeRunway ? "foreground" : "muted"}
-				>
-					{ident}
-				</GraphicLabel>
+				<G key={index}>
+					<Rect
+						x={x - ident.length * 1.2}
+						y={y - 1.8}
+						width={ident.length * 2.4}
+						height={3.6}
+						fill={background}
+					/>
+					<GraphicLabel
+						x={x}
+						y={y}
+						fontSize={LABEL_FONT_SIZE}
+						color={runway === activeRunway ? "foreground" : "muted"}
+					>
+						{ident}
+					</GraphicLabel>
+				</G>
 			))}
 			{windDirectionDeg !== null && (
 				<Path

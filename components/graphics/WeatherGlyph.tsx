@@ -12,7 +12,7 @@ const GLYPHS = [
 	{ name: "thunderstorm", codePoint: 0xf01e, pattern: /TS/ },
 	{ name: "sleet", codePoint: 0xf0b5, pattern: /FZ(RA|DZ)|PL|GR|GS/ },
 	{ name: "snow", codePoint: 0xf01b, pattern: /SN|SG/ },
-	{ name: "rain", codePoint: 0xf019, pattern: /RA|DZ|SH/ },
+	{ name: "rain", codePoint: 0xf01a, pattern: /RA|DZ|SH/ },
 	{ name: "fog", codePoint: 0xf014, pattern: /FG|BR/ },
 	{ name: "dust", codePoint: 0xf063, pattern: /HZ|FU|DU|SA/ },
 ];
@@ -27,6 +27,6 @@ export function WeatherGlyph({ weatherCodes }: WeatherGlyphProps) {
 	const { foreground } = usePalette();
 	const glyph = GLYPHS.find(({ pattern }) => weatherCodes.some((code) => pattern.test(code)));
 	return glyph ? (
-		<GlyphIcon aria-hidden name={glyph.name} size={scaleSize(18)} color={foreground} />
+		<GlyphIcon aria-hidden name={glyph.name} size={scaleSize(20)} color={foreground} />
 	) : null;
 }

@@ -8,6 +8,7 @@ import { Section } from "@/components/common/Section";
 import { KollsmanWindow } from "@/components/graphics/KollsmanWindow";
 import type { AirportView } from "@/components/weather/useAirportView";
 import { SPACING } from "@/contexts/theme";
+import { scaleSize } from "@/utils/scale";
 import { formatObservedCaption } from "./observedCaption";
 
 const TREND_ICONS: Record<AltimeterTrend["direction"], IconName> = {
@@ -42,5 +43,5 @@ export function AltimeterSection({ status, options }: AirportView) {
 
 const styles = StyleSheet.create({
 	row: { columnGap: SPACING.medium },
-	trend: { flexShrink: 1 },
+	trend: { flexGrow: 1, flexBasis: scaleSize(155) },
 });

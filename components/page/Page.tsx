@@ -15,7 +15,7 @@ export function Page({ children, onRefresh, ...headerProps }: PageProps) {
 	const { scrollProps, scrollTrack } = usePageScroll(onRefresh);
 	return (
 		<PageFrame {...headerProps}>
-			<Animated.ScrollView {...scrollProps}>
+			<Animated.ScrollView tabIndex={0} {...scrollProps}>
 				<Column gap="section">{children}</Column>
 			</Animated.ScrollView>
 			{scrollTrack}

@@ -56,9 +56,9 @@ export function ConditionsRow({
 
 const styles = StyleSheet.create({
 	row: { alignItems: "flex-start" },
-	time: { minWidth: scaleSize(74) },
-	longTime: { minWidth: scaleSize(92) },
+	time: { minWidth: scaleSize(76) },
+	longTime: { minWidth: scaleSize(98) },
 	// Android applies a nested line height to the whole line.
 	suffix: { lineHeight: TEXT_STYLES.row.lineHeight },
-	conditions: { flexGrow: 1, flexShrink: 1, flexBasis: scaleSize(170) },
+	conditions: { flexGrow: 1, flexShrink: 1, flexBasis: scaleSize(180) },
 });

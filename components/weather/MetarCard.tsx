@@ -1,9 +1,8 @@
 import { memo } from "react";
 import { formatShortName } from "@/aviation/airports/airportText";
 import type { Airport } from "@/aviation/airports/types";
-import { speakAirportStatus } from "@/aviation/airportStatusText";
-import { formatMinimumsHeadline, speakMinimums } from "@/aviation/minimums/statusText";
-import { formatSummary } from "@/aviation/weather/text/conditions";
+import { formatMinimumsHeadline } from "@/aviation/minimums/statusText";
+import { formatSummary, speakConditions } from "@/aviation/weather/text/conditions";
 import { formatHazards } from "@/aviation/weather/text/presentWeather";
 import { openAirport } from "@/components/airport/openAirport";
 import { AppText } from "@/components/common/AppText";
@@ -34,19 +33,9 @@ export const MetarCard = memo(function MetarCard({
 	const { metar, minimumsCheck } = status;
 	const missingReportText = useMissingReportText(status);
 	const isStale = status.reportState === "stale";
-	const spokenParts = [
-		speakAirportStatus(status, now, options),
-		speakMinimums(status, options),
-		formatShortName(airport),
-		distanceText,
-		isPrimary && "Primary airport",
-	];
 
 	return (
-		<FlatCard
-			aria-label={spokenParts.filter(Boolean).join(". ")}
-			onPress={() => openAirport(airport)}
-		>
+		<FlatCard onPress={() => openAirport(airport)}>
 			<Row justify="space-between">
 				<Row>
 					<AirportSymbol airport={airport} size={20} />
@@ -60,7 +49,11 @@ export const MetarCard = memo(function MetarCard({
 					<CategoryText category={status.category} isStale={isStale} />
 				</Row>
 			</Row>
-			<DetailText color={isStale ? "muted" : "foreground"}>
+			<DetailText
+				role="group"
+				aria-label={metar ? speakConditions(metar, options) : missingReportText}
+				color={isStale ? "muted" : "foreground"}
+			>
 				{metar ? formatSummary(metar, options) : missingReportText}
 			</DetailText>
 			<MinimumsMark
@@ -71,7 +64,11 @@ export const MetarCard = memo(function MetarCard({
 				])}
 			/>
 			<DetailText color="muted">
-				{joinDetails([formatShortName(airport), metar && formatAge(metar.observedAt, now)])}
+				{joinDetails([
+					isPrimary && "Primary",
+					formatShortName(airport),
+					metar && formatAge(metar.observedAt, now),
+				])}
 			</DetailText>
 		</FlatCard>
 	);

@@ -59,6 +59,7 @@ export function WeatherHero({ status, now, options }: AirportView) {
 }
 
 const styles = StyleSheet.create({
-	headline: { columnGap: SPACING.medium },
+	// "MVFR" needs part of the gutter on the narrowest phones.
+	headline: { columnGap: SPACING.medium, marginHorizontal: -SPACING.medium },
 	footer: { marginTop: SPACING.tiny / 2 },
 });

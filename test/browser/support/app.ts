@@ -3,6 +3,9 @@ import { test as baseTest, expect } from "@playwright/test";
 /** 11:00 in Denver, the simulated phone's zone. */
 export const START_TIME = Date.parse("2027-01-07T18:00:00Z");
 
+/** Its only runway, 09/27, has true headings of 090° and 270°. */
+export const RUNWAY_27_AIRPORT = "KTKV";
+
 export function createAppDriver(page) {
 	const phone = page.getByRole("main");
 	const panel = page.getByRole("complementary", { name: "Dev tools" });
@@ -55,6 +58,10 @@ export function createAppDriver(page) {
 		/** `group` is "Scheduled" or "Delivered". */
 		getNotifications: (group) =>
 			panel.getByRole("list", { name: `${group} notifications` }).getByRole("listitem"),
+
+		async expectTexts(...texts) {
+			for (const text of texts) await expect(getText(text).first()).toBeVisible();
+		},
 
 		/** Completes the first run. `metar` is a report's text after its time group. */
 		async launchWithAirport(code, { metar = "27008KT 10SM CLR 15/05 A2992", ...environment } = {}) {
