@@ -62,14 +62,13 @@ function parseRecords(body: string): unknown[] {
 	throw new WeatherReplyError("unexpectedShape", "Reply body is not a JSON array");
 }
 
-function decodeReports<Report>(
+function decodeReports<Report extends Metar | Taf>(
 	body: string,
 	{ stations, now }: ReportRequest,
 	decodeRecord: (record: ServiceRecord, station: string, now: Timestamp) => Report | null,
 ): ReportReply<Report> {
 	const records = parseRecords(body);
 	const requestedStations = new Set(stations);
-	const decodedStations = new Set<string>();
 	const refusedStations = new Set<string>();
 	const reports: Report[] = [];
 	let hasUnattributedRecord = false;
@@ -80,18 +79,18 @@ function decodeReports<Report>(
 		} else if (requestedStations.has(record.icaoId)) {
 			const report = decodeRecord(record, record.icaoId, now);
 			if (report) reports.push(report);
-			(report ? decodedStations : refusedStations).add(record.icaoId);
+			else refusedStations.add(record.icaoId);
 		}
 	}
 
 	const isTruncated = records.length >= MAX_REPLY_RECORD_COUNT;
 	const isUnusable = records.length > 0 && reports.length === 0;
 	const isAbsenceDoubtful = isTruncated || isUnusable || hasUnattributedRecord;
-	const unreadableStations = [...requestedStations].filter(
-		(station) =>
-			!decodedStations.has(station) && (isAbsenceDoubtful || refusedStations.has(station)),
-	);
-	return { reports, isTruncated, unreadableStations };
+	const unreadableStations = isAbsenceDoubtful ? requestedStations : refusedStations;
+	if (unreadableStations.size > 0) {
+		for (const { station } of reports) unreadableStations.delete(station);
+	}
+	return { reports, isTruncated, unreadableStations: [...unreadableStations] };
 }
 
 /** @throws WeatherReplyError when `body` is oversized or not a JSON array. */

@@ -6,8 +6,6 @@ export type ServiceRecord = Record<string, unknown>;
 
 const MAX_RAW_LENGTH = 4000;
 const MAX_EPOCH_SECONDS = 2 ** 33;
-/** What rules out a plain split on spaces. "3000-RA" is two groups with the space left out. */
-const IRREGULAR_SPACING = ["  ", "\n", "\t", "=", "0-", "0+", "9-", "9+"];
 
 export function isServiceRecord(value: unknown): value is ServiceRecord {
 	return typeof value === "object" && value !== null;
@@ -19,8 +17,8 @@ export function readNumber(value: unknown, min: number, max: number): number | n
 }
 
 export function readEpochSeconds(value: unknown): Timestamp | null {
-	const seconds = readNumber(value, 1, MAX_EPOCH_SECONDS);
-	return seconds === null ? null : seconds * SECOND_MS;
+	const isPlausible = typeof value === "number" && value >= 1 && value <= MAX_EPOCH_SECONDS;
+	return isPlausible ? value * SECOND_MS : null;
 }
 
 export function readPosition(record: ServiceRecord): Position | null {
@@ -34,10 +32,26 @@ export function readRawText(value: unknown): string | null {
 	return value.trim() || null;
 }
 
+/** Detects groups with the space left out, as in "3000-RA". */
+function hasSignInsideGroup(text: string, sign: string): boolean {
+	for (let index = text.indexOf(sign); index >= 0; index = text.indexOf(sign, index + 1)) {
+		if (text[index - 1] !== " ") return true;
+	}
+	return false;
+}
+
 /** Splits a raw report into groups, without its remarks and its "=" terminator. */
 export function splitGroups(raw: string): string[] {
 	const remarksIndex = raw.indexOf("RMK");
-	const body = remarksIndex < 0 ? raw : raw.slice(0, remarksIndex);
-	if (!IRREGULAR_SPACING.some((text) => body.includes(text))) return body.trim().split(" ");
-	return body.replace(/(\d)(?=[-+])/g, "$1 ").match(/[^\s=]+/g) ?? [];
+	const body = remarksIndex < 0 ? raw : raw.slice(0, remarksIndex).trimEnd();
+	const groups = body.split(" ");
+	const isIrregular =
+		groups.includes("") ||
+		body.includes("\n") ||
+		body.includes("\t") ||
+		body.includes("=") ||
+		hasSignInsideGroup(body, "-") ||
+		hasSignInsideGroup(body, "+");
+	if (!isIrregular) return groups;
+	return body.replace(/(\d|SM)(?=[-+])/g, "$1 ").match(/[^\s=]+/g) ?? [];
 }

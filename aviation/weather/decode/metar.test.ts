@@ -79,6 +79,10 @@ test.each([
 	["FEW010 ///015", null],
 	["FEW010 BKM015", null],
 	["FEW010 OVC15", null],
+	["FEW010 BK070", null],
+	["FEW010 SCCT040", "none"],
+	["SCT005BKN008", 800],
+	["FEW002 BROVC004", 400],
 ])("the ceiling of %j is %j", (groups, expected) => {
 	expect(createMetar(`27008KT 9999 ${groups} 15/05 Q1013`).ceilingFt).toBe(expected);
 });
@@ -136,6 +140,7 @@ test.each(["A0000", "Q9999", "Q////"])("the altimeter %s is unknown", (groups) =
 test.each([
 	["M00/M00", {}, 0, 0],
 	["21///", {}, 21, null],
+	["13/11 Q1016 ///", {}, 13, 11],
 	["99/05", {}, null, 5],
 	["17/16", { temp: 17.2, dewp: 40 }, 17.2, 16],
 ])("the temperatures %s with %j are %j and %j", (groups, fields, tempC, dewpointC) => {

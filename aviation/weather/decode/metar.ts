@@ -15,7 +15,8 @@ import { parseStatedConditions, resolveConditions } from "./statedConditions";
 // A military color state (BLU, YLO) ends the observation too: a trend can follow it unlabelled.
 const TREND_PATTERN =
 	/^(?:TEMPO|BECMG|NOSIG|INTER|PROB\d\d|FM\d{4,6}|(?:BLACK)?(?:BLU|WHT|GRN|YLO|AMB|RED)[+12]?)$/;
-const TEMPERATURES_PATTERN = /^(M?\d\d|\/\/)\/(M?\d\d|\/\/|M{0,2})$/;
+// One value must be a number: "///" is a missing color state.
+const TEMPERATURES_PATTERN = /^(M?\d\d|\/\/(?=\/M?\d))\/(M?\d\d|\/\/|M{0,2})$/;
 const ALTIMETER_PATTERN = /^(?:A(\d\d)\.?(\d\d)|Q(\d{4})(?:\.\d)?)$/;
 
 interface ObservationGroups {

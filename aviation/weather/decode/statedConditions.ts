@@ -1,6 +1,6 @@
 import { getFlightCategory } from "../category";
 import type { Conditions, Sky, Visibility, Wind } from "../types";
-import { applySkyGroup, UNKNOWN_SKY } from "./skyGroup";
+import { applyPlainLayer, applySkyGroup, UNKNOWN_SKY } from "./skyGroup";
 import { OPEN_ENDED_VISIBILITY, parseVisibilityGroup } from "./visibilityGroup";
 import { applyWindRange, parseWindGroup } from "./windGroup";
 
@@ -12,65 +12,70 @@ export interface StatedConditions {
 	weatherCodes?: string[];
 }
 
+// Comparing a group's length is much cheaper than matching a pattern.
+const PLAIN_LAYER_LENGTH = "BKN025".length;
+const WIND_RANGE_LENGTH = "310V040".length;
+
 const WEATHER_PATTERN =
 	/^[-+]?(?:VC)?(?:MI|PR|BC|DR|BL|SH|TS|FZ|DZ|RA|SN|SG|IC|PL|GR|GS|UP|BR|FG|FU|VA|DU|SA|HZ|PY|PO|SQ|FC|SS|DS)+$/;
 
 /** Extracts weather codes, including those joined as in "-RA/BR" or "+TSRA(SHRA)". */
 export function parseWeatherCodes(text: string): string[] {
-	if (WEATHER_PATTERN.test(text)) return [text];
 	return text.match(/[-+]?[A-Z]+/g)?.filter((code) => WEATHER_PATTERN.test(code)) ?? [];
 }
 
-// Each reader stores `group` in `stated` and returns true when the group is of its kind.
-
-function readWind(stated: StatedConditions, group: string): boolean {
-	const wind = stated.wind ? applyWindRange(stated.wind, group) : parseWindGroup(group);
-	if (wind === undefined) return false;
-	stated.wind = wind;
-	return true;
+function addWeatherCodes(stated: StatedConditions, codes: string[]): void {
+	stated.weatherCodes = stated.weatherCodes?.concat(codes) ?? codes;
 }
 
-function readVisibility(stated: StatedConditions, group: string, previousGroup: string): boolean {
-	// The first visibility prevails; a second is the minimum in one direction.
-	if (stated.visibility !== undefined) return false;
-	stated.visibility = parseVisibilityGroup(group, previousGroup);
-	return stated.visibility !== undefined;
-}
+/** Stores `group` in `stated` if it describes the weather or the sky. */
+function readWeatherOrSky(stated: StatedConditions, group: string): void {
+	if (WEATHER_PATTERN.test(group)) return addWeatherCodes(stated, [group]);
+	if (group === "CAVOK" && stated.visibility === undefined)
+		stated.visibility = OPEN_ENDED_VISIBILITY;
+	if (group === "CAVOK" || group === "NSW") addWeatherCodes(stated, []);
 
-function readSky(stated: StatedConditions, group: string): boolean {
 	const sky = applySkyGroup(stated.sky, group);
-	if (sky === undefined) return false;
-	stated.sky = sky;
-	if (group === "CAVOK") {
-		if (stated.visibility === undefined) stated.visibility = OPEN_ENDED_VISIBILITY;
-		stated.weatherCodes ??= [];
+	if (sky) {
+		stated.sky = sky;
+		return;
 	}
-	return true;
+	const joinedCodes = parseWeatherCodes(group);
+	if (joinedCodes.length > 0) addWeatherCodes(stated, joinedCodes);
 }
 
-function readWeather(stated: StatedConditions, group: string): void {
-	const codes = parseWeatherCodes(group);
-	if (codes.length > 0 || group === "NSW") {
-		stated.weatherCodes = stated.weatherCodes?.concat(codes) ?? codes;
-	}
-}
-
-/** Both start with a digit, a slash or a prefix (VRB, P, M, E), which is cheaper to test. */
-function mayBeWindOrVisibility(group: string): boolean {
-	const initial = group[0] ?? "";
-	return initial <= "9" || initial === "V" || initial === "P" || initial === "M" || initial === "E";
-}
-
-/** Parses the wind, visibility, sky and weather groups among `groups` and skips all others. */
-export function parseStatedConditions(groups: readonly string[]): StatedConditions {
-	const stated: StatedConditions = {};
-	let previousGroup = "";
-	for (const group of groups) {
-		const isRead =
-			mayBeWindOrVisibility(group) &&
-			(readWind(stated, group) || readVisibility(stated, group, previousGroup));
-		if (!isRead && !readSky(stated, group)) readWeather(stated, group);
-		previousGroup = group;
+/** Parses the wind, visibility, sky and weather groups from `startIndex` on and skips all others. */
+export function parseStatedConditions(groups: readonly string[], startIndex = 0): StatedConditions {
+	// Every key is present, because objects of one shape are faster to read.
+	const stated: StatedConditions = {
+		wind: undefined,
+		visibility: undefined,
+		sky: undefined,
+		weatherCodes: undefined,
+	};
+	for (let index = startIndex; index < groups.length; index++) {
+		const group = groups[index]!;
+		const { length } = group;
+		// A single character is the whole miles of "1 1/2SM", which the next group reads.
+		if (length === 1) continue;
+		const sky = length === PLAIN_LAYER_LENGTH && applyPlainLayer(stated.sky, group);
+		if (sky) {
+			stated.sky = sky;
+			continue;
+		}
+		if (!stated.wind || length === WIND_RANGE_LENGTH) {
+			const wind = stated.wind ? applyWindRange(stated.wind, group) : parseWindGroup(group);
+			if (wind !== undefined) {
+				stated.wind = wind;
+				continue;
+			}
+		}
+		// The first visibility prevails; a second is the minimum in one direction.
+		if (stated.visibility === undefined) {
+			stated.visibility = parseVisibilityGroup(group, index > 0 ? groups[index - 1]! : "");
+			if (stated.visibility !== undefined) continue;
+		}
+		readWeatherOrSky(stated, group);
 	}
 	return stated;
 }

@@ -58,6 +58,8 @@ test("an unreadable value is not replaced by an inherited one", () => {
 test.each([
 	["2701525KT", "wind"],
 	["/////KT", "wind"],
+	["36018G27", "wind"],
+	["36O18KT", "wind"],
 	["////", "visibility"],
 ])("%s in a change group leaves the %s unknown", (group, field) => {
 	expect(decodeLastPeriod(`27008KT P6SM SKC BECMG 0720/0722 ${group}`)[field]).toBeNull();
@@ -122,6 +124,58 @@ test.each([
 		expect(decodeLastPeriod("27008KT P6SM OVC050", { fcsts }).ceilingFt).toBe(expected);
 	},
 );
+
+test("wind shear in a change group is not its wind", () => {
+	expect(decodeLastPeriod("27008KT P6SM SKC BECMG 0720/0722 WS020/27045KT").wind.speedKt).toBe(8);
+});
+
+test("three layers that only the service decoded do not rule out a ceiling", () => {
+	const clouds = [800, 1200, 1800].map((base) => ({ cover: "FEW", base }));
+	const fcsts = [createServicePeriod(null, 0, 24, { visib: "6+", clouds })];
+	expect(decodeLastPeriod("", { fcsts }).ceilingFt).toBeNull();
+});
+
+test.each([
+	[{ wdir: 270, wspd: 8, wgst: 25 }, { wind: { gustKt: 25 } }],
+	[{ visib: 2 }, { visibility: { statuteMiles: 2 } }],
+	[{ clouds: [{ cover: "BKN", base: 800 }] }, { ceilingFt: 800 }],
+])("the service's %j replaces a better value in the raw text", (fields, expected) => {
+	const fcsts = [createServicePeriod(null, 0, 24, fields)];
+	expect(decodeLastPeriod("27008KT P6SM BKN050", { fcsts })).toMatchObject(expected);
+});
+
+test.each(["TEMPO 0720/072", "FM0722000"])(
+	"%s, with its unreadable time, is possible throughout",
+	(heading) => {
+		expect(decodeLastPeriod(`27008KT P6SM SKC ${heading} 1/2SM FG`)).toMatchObject({
+			changeType: "TEMPO",
+			startsAt: NOW,
+			endsAt: addMinutes(1440),
+			category: "LIFR",
+		});
+	},
+);
+
+test("the service's time stands in for an unreadable one", () => {
+	const fcsts = [
+		createServicePeriod(null, 0, 24),
+		createServicePeriod("TEMPO", 2, 4, { visib: 0.5 }),
+	];
+	expect(createTaf("27008KT P6SM SKC TEMPO 0720/072 1/2SM", { fcsts }).periods).toMatchObject([
+		{ category: "VFR" },
+		{ category: "LIFR", startsAt: addMinutes(120) },
+	]);
+});
+
+test("another station's TAF in the same text changes no value", () => {
+	const groups =
+		"27008KT 3000 BKN008 BECMG 0720/0722 03006KT TAF KABC 071720Z 0718/0818 00000KT 9999 FEW018";
+	expect(decodeLastPeriod(groups).category).toBe("IFR");
+});
+
+test("a record with neither raw text nor periods is refused", () => {
+	expect(createTaf("", { rawTAF: null })).toBeUndefined();
+});
 
 test("a period that ends before it starts is dropped", () => {
 	const fcsts = [createServicePeriod(null, 0, 24), createServicePeriod("TEMPO", 4, 2)];

@@ -1,12 +1,20 @@
-import { getMaxCeilingFt, MAX_MVFR_CEILING_FT, MAX_MVFR_VISIBILITY_SM } from "../category";
+import {
+	getFlightCategory,
+	getMaxCeilingFt,
+	MAX_MVFR_CEILING_FT,
+	MAX_MVFR_VISIBILITY_SM,
+} from "../category";
 import { isTemporary, type TimeSpan } from "../forecast";
 import { findMaxBy } from "../ranking";
 import type { Conditions, TafPeriod } from "../types";
+import { UNKNOWN_SKY } from "./skyGroup";
 import { fillUnstated, resolveConditions, type StatedConditions } from "./statedConditions";
 
 /** A forecast period before inheritance. */
 export interface PeriodDraft extends Omit<TafPeriod, keyof Conditions | "transitionFrom"> {
 	stated: StatedConditions;
+	/** True once an `fcsts` entry has been merged into it. */
+	hasServiceRecord: boolean;
 }
 
 // In these scores higher is worse, and an unknown value ranks between VFR and MVFR.
@@ -26,46 +34,54 @@ function scoreWind({ wind }: Conditions): number {
 	return wind ? (wind.gustKt ?? wind.speedKt) : Infinity;
 }
 
+function uniteWeatherCodes(periods: readonly TafPeriod[]): string[] {
+	if (periods.length === 1) return periods[0]!.weatherCodes;
+	return [...new Set(periods.flatMap((period) => period.weatherCodes))];
+}
+
 /** Fills each unsaid value with the worst among the prevailing periods that `draft` spans. */
 function inheritWorstValues(
 	draft: PeriodDraft,
 	prevailing: readonly TafPeriod[],
 ): StatedConditions {
+	const { startsAt, endsAt } = draft;
 	const spanned = prevailing.filter(
-		({ startsAt, endsAt }) => startsAt < draft.endsAt && endsAt > draft.startsAt,
+		(period) => period.endsAt > startsAt && period.startsAt < endsAt,
 	);
 	const {
 		wind = findMaxBy(spanned, scoreWind)?.wind,
 		visibility = findMaxBy(spanned, scoreVisibility)?.visibility,
 		sky = findMaxBy(spanned, scoreSky),
-		weatherCodes = [...new Set(spanned.flatMap((period) => period.weatherCodes))],
+		weatherCodes = uniteWeatherCodes(spanned),
 	} = draft.stated;
 	return { wind, visibility, sky, weatherCodes };
 }
 
 function createPeriod(draft: PeriodDraft, stated: StatedConditions): TafPeriod {
-	// Fields are listed because an object spread is several times slower without a JIT compiler.
-	const conditions = resolveConditions(stated);
+	// Spreading the result of resolveConditions is several times slower without a JIT compiler.
+	const { wind = null, visibility = null, sky = UNKNOWN_SKY, weatherCodes = [] } = stated;
 	return {
 		changeType: draft.changeType,
 		startsAt: draft.startsAt,
 		endsAt: draft.endsAt,
 		transitionEndsAt: draft.transitionEndsAt,
 		probabilityPercent: draft.probabilityPercent,
-		wind: conditions.wind,
-		visibility: conditions.visibility,
-		ceilingFt: conditions.ceilingFt,
-		cloudLayers: conditions.cloudLayers,
-		mayHaveHighCloud: conditions.mayHaveHighCloud,
-		weatherCodes: conditions.weatherCodes,
-		category: conditions.category,
+		wind,
+		visibility,
+		weatherCodes,
+		ceilingFt: sky.ceilingFt,
+		cloudLayers: sky.cloudLayers,
+		mayHaveHighCloud: sky.mayHaveHighCloud,
+		category: getFlightCategory(sky, visibility),
 	};
 }
 
 function resolvePrevailing(sortedDrafts: readonly PeriodDraft[]): TafPeriod[] {
 	const periods: TafPeriod[] = [];
 	let previousStated: StatedConditions = {};
-	for (const draft of sortedDrafts) {
+	for (let index = 0; index < sortedDrafts.length; index++) {
+		const draft = sortedDrafts[index]!;
+		if (isTemporary(draft)) continue;
 		const isGradual = draft.changeType === "BECMG";
 		const stated: StatedConditions = isGradual
 			? fillUnstated(draft.stated, previousStated)
@@ -73,19 +89,24 @@ function resolvePrevailing(sortedDrafts: readonly PeriodDraft[]): TafPeriod[] {
 		const period = createPeriod(draft, stated);
 		if (isGradual) period.transitionFrom = resolveConditions(previousStated);
 		// A change group misdated before the initial period does not end it: both then count.
-		for (const earlier of periods) {
-			if (earlier.startsAt <= period.startsAt && earlier.endsAt > period.startsAt) {
+		for (let earlierIndex = 0; earlierIndex < periods.length; earlierIndex++) {
+			const earlier = periods[earlierIndex]!;
+			if (earlier.endsAt > period.startsAt && earlier.startsAt <= period.startsAt) {
 				earlier.endsAt = period.startsAt;
 			}
 		}
 		periods.push(period);
 		previousStated = stated;
 	}
-	return periods;
+	return periods.filter(hasDuration);
 }
 
 function hasDuration({ startsAt, endsAt }: TimeSpan): boolean {
 	return endsAt > startsAt;
+}
+
+function compareStarts(first: TimeSpan, second: TimeSpan): number {
+	return first.startsAt - second.startsAt;
 }
 
 /** The initial period comes first, even when a change group is misdated before it. */
@@ -95,14 +116,19 @@ function compareDrafts(first: PeriodDraft, second: PeriodDraft): number {
 	return second.changeType === "BASE" ? 1 : first.startsAt - second.startsAt;
 }
 
-/** Applies inheritance, drops periods without duration and sorts by start, prevailing first. */
-export function resolvePeriods(drafts: readonly PeriodDraft[]): TafPeriod[] {
-	const sortedDrafts = [...drafts].sort(compareDrafts);
-	const prevailing = resolvePrevailing(sortedDrafts.filter((draft) => !isTemporary(draft))).filter(
-		hasDuration,
-	);
-	const temporary = sortedDrafts
-		.filter((draft) => isTemporary(draft) && hasDuration(draft))
-		.map((draft) => createPeriod(draft, inheritWorstValues(draft, prevailing)));
-	return prevailing.concat(temporary).sort((first, second) => first.startsAt - second.startsAt);
+/**
+ * Applies inheritance, drops periods without duration and sorts by start, prevailing first.
+ * Reorders `drafts`.
+ */
+export function resolvePeriods(drafts: PeriodDraft[]): TafPeriod[] {
+	const sortedDrafts = drafts.sort(compareDrafts);
+	const prevailing = resolvePrevailing(sortedDrafts);
+	const periods = prevailing.slice();
+	for (let index = 0; index < sortedDrafts.length; index++) {
+		const draft = sortedDrafts[index]!;
+		if (isTemporary(draft) && hasDuration(draft)) {
+			periods.push(createPeriod(draft, inheritWorstValues(draft, prevailing)));
+		}
+	}
+	return periods.sort(compareStarts);
 }

@@ -4,11 +4,12 @@ import type { Visibility } from "../types";
 /** What 9999, CAVOK and P6SM promise. */
 export const OPEN_ENDED_VISIBILITY: Visibility = { statuteMiles: 6, bound: "atLeast" };
 
-const METERS_PATTERN = /^(\d{4})(?:NDV|[NS]?[EW]?|\/\/)$/;
+const METERS_PATTERN = /^\d\d\d\d(?:NDV|[NS]?[EW]?|\/\/)$/;
 const KILOMETERS_PATTERN = /^(\d\d?)KM$/;
-const WHOLE_MILES_PATTERN = /^([MP])?(\d{1,3})SM$/;
+const WHOLE_MILES_PATTERN = /^([MP]?)(\d\d?\d?)SM$/;
 // Only sixteenths have a two-digit numerator, so "21/2SM" is 2 1/2 without its space.
 const FRACTION_PATTERN = /^([MP])?(\d)??(1\d(?=\/16)|\d)\/(\d\d?)SM$/;
+const WHOLE_PART_PATTERN = /^[MP]?\d$/;
 const AUTOMATED_MAX_SM = 10;
 
 export function createVisibility(statuteMiles: number, prefix?: string): Visibility {
@@ -25,17 +26,32 @@ function convertMeters(meters: number): Visibility {
 	return { statuteMiles, bound: "exact" };
 }
 
-function parseMiles(group: string, previousGroup: string): Visibility | null {
+function parseMiles(group: string): Visibility | null {
 	const wholeMatch = WHOLE_MILES_PATTERN.exec(group);
 	if (wholeMatch) return createVisibility(Number(wholeMatch[2]), wholeMatch[1]);
 
-	const hasWholePart = /^[MP]?\d$/.test(previousGroup);
-	const fractionMatch = FRACTION_PATTERN.exec(hasWholePart ? previousGroup + group : group);
+	const fractionMatch = FRACTION_PATTERN.exec(group);
 	if (!fractionMatch) return null;
 	const { 1: prefix, 2: whole = "0", 3: numerator, 4: denominator } = fractionMatch;
 	const fraction = Number(numerator) / Number(denominator);
 	return fraction < 1 ? createVisibility(Number(whole) + fraction, prefix) : null;
 }
+
+function parseVisibility(group: string): Visibility | null | undefined {
+	if (group.endsWith("SM")) return parseMiles(group);
+	if (METERS_PATTERN.test(group)) return convertMeters(Number(group.slice(0, 4)));
+	if (group === "////") return null;
+	const kilometersMatch = KILOMETERS_PATTERN.exec(group);
+	return kilometersMatch ? convertMeters(Number(kilometersMatch[1]) * 1000) : undefined;
+}
+
+/** Visibility is reported in fixed steps, so the usual groups are parsed once. */
+const STANDARD_VISIBILITIES = new Map(
+	[1, 2, 3, 4, 5, 6, 7, 8, 9]
+		.flatMap((digit) => [`${digit}SM`, `${digit}000`, `0${digit}00`])
+		.concat("10SM", "P6SM", "9999", "1/4SM", "1/2SM", "3/4SM")
+		.map((group) => [group, parseVisibility(group)]),
+);
 
 /**
  * Returns null for an unreadable visibility and undefined for any other kind of group.
@@ -45,10 +61,7 @@ export function parseVisibilityGroup(
 	group: string,
 	previousGroup: string,
 ): Visibility | null | undefined {
-	if (group.endsWith("SM")) return parseMiles(group, previousGroup);
-	const metersMatch = METERS_PATTERN.exec(group);
-	if (metersMatch) return convertMeters(Number(metersMatch[1]));
-	if (group === "////") return null;
-	const kilometersMatch = KILOMETERS_PATTERN.exec(group);
-	return kilometersMatch ? convertMeters(Number(kilometersMatch[1]) * 1000) : undefined;
+	const hasWholePart = previousGroup.length <= 2 && WHOLE_PART_PATTERN.test(previousGroup);
+	if (hasWholePart && group.includes("/")) return parseVisibility(previousGroup + group);
+	return STANDARD_VISIBILITIES.get(group) ?? parseVisibility(group);
 }

@@ -2,10 +2,11 @@ import type { Wind } from "../types";
 import { readNumber } from "./fields";
 
 // An E prefix marks an estimate, and P a speed above the sensor's range.
-const WIND_PATTERN = /^E?(\d{3}|VRB|\/{3})P?(\d{2,3})(?:GP?(\d{2,3}|\/\/))?(KT|MPS|KMH)$/;
-const GARBLED_WIND_PATTERN = /^(?:VRB)?[\d/G]+(?:KTS?|MPS)$/;
+const WIND_PATTERN = /^E?(\d\d\d|VRB|\/\/\/)P?(\d\d\d?)(?:GP?(\d\d\d?|\/\/))?(?:KT|(MPS|KMH))$/;
+// WS020/27045KT is wind shear.
+const GARBLED_WIND_PATTERN = /^(?!WS).*(?:KTS?|MPS|\dG\d\d)$/;
 const RANGE_PATTERN = /^(\d{3})V(\d{3})$/;
-const KNOTS_PER_UNIT = { KT: 1, MPS: 3600 / 1852, KMH: 1000 / 1852 };
+const KNOTS_PER_UNIT = { MPS: 3600 / 1852, KMH: 1000 / 1852 };
 const MAX_WIND_KT = 250;
 
 /** Validates each value. Returns null when the speed is impossible. */
@@ -22,22 +23,26 @@ export function createWind(direction: unknown, speed: unknown, gust: unknown): W
 	return isGustUnreadable ? { ...wind, isIncomplete: true } : wind;
 }
 
+function parseKnots(speed: string | undefined, metricUnit: string | undefined): number {
+	if (metricUnit === undefined) return Number(speed);
+	return Math.round(Number(speed) * KNOTS_PER_UNIT[metricUnit as keyof typeof KNOTS_PER_UNIT]);
+}
+
 /** Parses "27014G22KT". Returns null for an unreadable wind and undefined for any other kind of group. */
 export function parseWindGroup(group: string): Wind | null | undefined {
 	const match = WIND_PATTERN.exec(group);
 	if (!match) return GARBLED_WIND_PATTERN.test(group) ? null : undefined;
-	const { 1: direction, 2: speed, 3: gust, 4: unit } = match;
-	const knotsPerUnit = KNOTS_PER_UNIT[unit as keyof typeof KNOTS_PER_UNIT];
+	const { 1: direction, 2: speed, 3: gust, 4: metricUnit } = match;
 	return createWind(
 		direction === "VRB" ? direction : Number(direction),
-		Math.round(Number(speed) * knotsPerUnit),
-		gust === undefined ? null : Math.round(Number(gust) * knotsPerUnit),
+		parseKnots(speed, metricUnit),
+		gust === undefined ? null : parseKnots(gust, metricUnit),
 	);
 }
 
 /** Adds a group such as "310V040" to `wind`. Returns undefined for any other kind of group. */
 export function applyWindRange(wind: Wind, group: string): Wind | undefined {
-	const match = group[3] === "V" && RANGE_PATTERN.exec(group);
+	const match = RANGE_PATTERN.exec(group);
 	if (!match) return undefined;
 	const fromDeg = Number(match[1]);
 	const toDeg = Number(match[2]);
