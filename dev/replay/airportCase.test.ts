@@ -2,4 +2,6 @@ import { defineCaseTests } from "@/test/support/replayCases";
 import { runAirportCase } from "./airportCase";
 import { runSearchCase } from "./searchCase";
 
-defineCaseTests("airports.jsonl", { airport: runAirportCase, search: runSearchCase });
+describe.each(["airports.jsonl", "airports-edges.jsonl"])("%s", (fileName) => {
+	defineCaseTests(fileName, { airport: runAirportCase, search: runSearchCase });
+});

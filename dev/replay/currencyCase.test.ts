@@ -7,7 +7,9 @@ const CASE_FILE_PATH = "test/cases/currency.jsonl";
 
 const replayLog = (log) => runCurrencyCase({ given: { today: "2027-01-07", log } });
 
-defineCaseTests("currency.jsonl", { currency: runCurrencyCase });
+describe.each(["currency.jsonl", "currency-edges.jsonl"])("%s", (fileName) => {
+	defineCaseTests(fileName, { currency: runCurrencyCase });
+});
 
 test.each([
 	["Pacific/Honolulu", -10],

@@ -6,6 +6,9 @@ import type { RunwaySite } from "@/scripts/airports/runwayHeading";
 import type { Timestamp } from "@/utils/time";
 import { loadBundledAirport } from "../bundledAirports";
 
+/** The magnetic variation here is near zero. */
+const DEFAULT_POSITION = { lat: 40, lon: -93 };
+
 const optionalNumber = v.nullish(v.number(), null);
 
 const givenRunwaySchema = v.object({
@@ -14,7 +17,7 @@ const givenRunwaySchema = v.object({
 	leHeadingTrue: optionalNumber,
 	heHeadingTrue: optionalNumber,
 	lengthFt: optionalNumber,
-	surface: v.nullish(v.string(), "ASP"),
+	surface: v.nullish(v.string(), ""),
 	closed: v.nullish(v.union([v.boolean(), v.number()]), false),
 });
 
@@ -23,7 +26,8 @@ export const givenAirportSchema = v.union([
 	v.string(),
 	v.object({
 		ident: v.string(),
-		...positionSchema.entries,
+		lat: v.nullish(positionSchema.entries.lat, DEFAULT_POSITION.lat),
+		lon: v.nullish(positionSchema.entries.lon, DEFAULT_POSITION.lon),
 		elevationFt: optionalNumber,
 		runways: v.nullish(v.array(givenRunwaySchema), []),
 	}),
@@ -31,7 +35,7 @@ export const givenAirportSchema = v.union([
 
 export type GivenAirport = v.InferOutput<typeof givenAirportSchema>;
 
-/** Builds the runway as the airport asset would, except that a heading in the case stands. */
+/** As in the airport asset, except that a given heading stands and the default surface is paved. */
 function createRunway(given: v.InferOutput<typeof givenRunwaySchema>, site: RunwaySite): Runway {
 	const row = {
 		airport_ident: "",
@@ -51,6 +55,7 @@ function createRunway(given: v.InferOutput<typeof givenRunwaySchema>, site: Runw
 	const [lowEnd, highEnd] = runway.ends;
 	return {
 		...runway,
+		kind: given.surface === "" && runway.kind === "unknown" ? "paved" : runway.kind,
 		ends: [
 			{ ...lowEnd, headingTrueDeg: given.leHeadingTrue ?? lowEnd.headingTrueDeg },
 			{ ...highEnd, headingTrueDeg: given.heHeadingTrue ?? highEnd.headingTrueDeg },
@@ -82,9 +87,7 @@ export function deriveGivenAirport(records: readonly unknown[]): GivenAirport {
 	const reports = records.filter((record) => v.is(v.object({ icaoId: v.string() }), record));
 	const ident = reports[0]?.icaoId ?? "ZZZZ";
 	const ownReports: unknown[] = reports.filter(({ icaoId }) => icaoId === ident);
-	const { lat, lon } = ownReports.find((report) => v.is(positionSchema, report)) ?? {
-		lat: 0,
-		lon: 0,
-	};
+	const { lat, lon } =
+		ownReports.find((report) => v.is(positionSchema, report)) ?? DEFAULT_POSITION;
 	return { ident, lat, lon, elevationFt: null, runways: [] };
 }

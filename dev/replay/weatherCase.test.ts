@@ -3,7 +3,14 @@ import { createMetarRecord } from "@/test/support/weatherFixtures";
 import { runAlertsCase } from "./alertsCase";
 import { runWeatherCase } from "./weatherCase";
 
-describe.each(["weather.jsonl", "minimums.jsonl", "outlook.jsonl"])("%s", (fileName) => {
+describe.each([
+	"weather.jsonl",
+	"minimums.jsonl",
+	"outlook.jsonl",
+	"weather-edges.jsonl",
+	"minimums-edges.jsonl",
+	"outlook-edges.jsonl",
+])("%s", (fileName) => {
 	defineCaseTests(fileName, { weather: runWeatherCase, alerts: runAlertsCase });
 });
 
