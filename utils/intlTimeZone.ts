@@ -23,7 +23,8 @@ function createTimeZone(timeZone: string): TimeZone {
 			Number(year),
 			Number(month) - 1,
 			Number(day),
-			Number(hour),
+			// Hermes on Android ignores "h23" and can format the first hour of a day as 24.
+			Number(hour) % 24,
 			Number(minute),
 		);
 		return { wallClockMs, abbreviation };
