@@ -1,14 +1,16 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 export interface PickedFile {
 	name: string;
 	sizeBytes: number;
+	/** Decodes as UTF-8. An invalid byte becomes U+FFFD. */
 	readText(): Promise<string>;
 }
 
 export interface SharedFile {
+	/** iOS derives the file's type from the extension; Android uses `mimeType`. */
 	name: string;
 	mimeType: string;
 	text: string;
@@ -21,18 +23,36 @@ export interface FileExchange {
 	shareFile(file: SharedFile): Promise<void>;
 }
 
+/** `File.text` is not used: on iOS it rejects a whole file for one byte of invalid UTF-8. */
+async function readAndDeleteFile(file: File): Promise<string> {
+	try {
+		return new TextDecoder().decode(await file.bytes());
+	} finally {
+		file.delete();
+	}
+}
+
 export const nativeFileExchange: FileExchange = {
 	async pickFile() {
 		// No MIME filter: document providers label CSV files inconsistently.
 		const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
 		const asset = assets?.[0];
 		if (!asset) return null;
-		const file = new File(asset.uri);
-		return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+		const cachedCopy = new File(asset.uri);
+		let textPromise: Promise<string> | undefined;
+		return {
+			name: asset.name,
+			sizeBytes: cachedCopy.size,
+			readText: () => (textPromise ??= readAndDeleteFile(cachedCopy)),
+		};
 	},
 	async shareFile({ name, mimeType, text }) {
-		const file = new File(Paths.cache, name);
-		file.create({ overwrite: true });
+		// An Android receiver can read the file after shareAsync resolves, so the next share deletes it.
+		const shareDirectory = new Directory(Paths.cache, "share");
+		if (shareDirectory.exists) shareDirectory.delete();
+		shareDirectory.create();
+		const file = new File(shareDirectory, name);
+		file.create();
 		file.write(text);
 		await shareAsync(file.uri, { mimeType });
 	},
