@@ -10,7 +10,8 @@ export interface Locator {
 	getPosition(): Promise<Position>;
 }
 
-const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
+/** Android delivers a coarse fix at most this often, so a request for a newer one can time out. */
+const MAX_FIX_AGE_MS = 10 * MINUTE_MS;
 
 export const nativeLocator: Locator = {
 	hasPermission: async () => (await Location.getForegroundPermissionsAsync()).granted,
@@ -18,7 +19,11 @@ export const nativeLocator: Locator = {
 	async getPosition() {
 		const { coords } =
 			(await Location.getLastKnownPositionAsync({ maxAge: MAX_FIX_AGE_MS })) ??
-			(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }));
+			(await Location.getCurrentPositionAsync({
+				accuracy: Location.Accuracy.Balanced,
+				// Closing Android's dialog resumes the app, whose refresh would open the dialog again.
+				mayShowUserSettingsDialog: false,
+			}));
 		return { lat: coords.latitude, lon: coords.longitude };
 	},
 };
