@@ -1,8 +1,9 @@
 import InlinePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { format } from "date-fns/format";
+import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { useEffect, useEffectEvent, type ComponentType } from "react";
 import { Platform } from "react-native";
+import { formatHourAndMinute } from "@/utils/timeText";
 
 export interface DateTimePickerProps {
 	mode: "date" | "time";
@@ -20,14 +21,24 @@ export interface DateTimePickerProps {
 /** Opens when mounted. */
 export type DateTimePicker = ComponentType<DateTimePickerProps>;
 
+// Hermes caches its UTC offset, so after a zone change it disagrees with the native picker.
+// Times therefore use UTC. Dates use local noon, because the calendar highlights the local day.
 function getPickerOptions({ mode, value, maximumDate, onChange }: DateTimePickerProps) {
+	if (mode === "time") {
+		return {
+			mode,
+			timeZoneName: "UTC",
+			value: parseISO(`2026-01-01T${value}Z`),
+			onValueChange: (_: unknown, date: Date) =>
+				onChange(formatHourAndMinute(date.getUTCHours(), date.getUTCMinutes(), true)),
+		};
+	}
 	return {
 		mode,
-		// A time is attached to a date on which no zone changes its offset.
-		value: parseISO(mode === "date" ? `${value}T12:00` : `2026-01-01T${value}`),
+		value: parseISO(`${value}T12:00`),
 		maximumDate: maximumDate ? parseISO(`${maximumDate}T23:59`) : undefined,
 		onValueChange: (_: unknown, date: Date) =>
-			onChange(format(date, mode === "date" ? "yyyy-MM-dd" : "HH:mm")),
+			onChange(formatISO(date, { representation: "date" })),
 	};
 }
 
@@ -50,6 +61,7 @@ function AndroidPicker(props: DateTimePickerProps) {
 			...options,
 			is24Hour: props.uses24HourClock,
 			onDismiss: props.onClose,
+			onError: props.onClose,
 			onValueChange(event, date) {
 				props.onClose();
 				options.onValueChange(event, date);
