@@ -1,13 +1,16 @@
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
 
+/** A haptic only accompanies visible feedback, so its failure is not reported. */
+function ignoreFailure(): void {}
+
 export function playPressHaptic(): void {
-	void selectionAsync();
+	selectionAsync().catch(ignoreFailure);
 }
 
 export function playSaveHaptic(): void {
-	void notificationAsync(NotificationFeedbackType.Success);
+	notificationAsync(NotificationFeedbackType.Success).catch(ignoreFailure);
 }
 
 export function playAlertHaptic(): void {
-	void notificationAsync(NotificationFeedbackType.Warning);
+	notificationAsync(NotificationFeedbackType.Warning).catch(ignoreFailure);
 }

@@ -4,8 +4,9 @@ const DESIGN_WIDTH = 390;
 const MIN_SCALED_WIDTH = 340;
 export const MAX_SCALED_WIDTH = 430;
 
-// The screen's size is known in a background launch too, when there is no window yet.
-const screenWidth = Dimensions.get("screen").width;
+// A background launch has no window, and the screen can be in landscape for another app.
+const screenSize = Dimensions.get("screen");
+const screenWidth = Math.min(screenSize.width, screenSize.height);
 const scaleFactor =
 	Math.min(Math.max(screenWidth, MIN_SCALED_WIDTH), MAX_SCALED_WIDTH) / DESIGN_WIDTH;
 
