@@ -23,6 +23,13 @@ function createPhoneProject(platform) {
 		displayName: platform,
 		preset: `jest-expo/${platform}`,
 		testMatch: ["<rootDir>/**/*.test.tsx", "<rootDir>/**/*.phone.test.ts"],
+		moduleNameMapper: {
+			...sharedOptions.moduleNameMapper,
+			// The entry points that Metro uses. Babel cannot workletize gestures in the CommonJS build.
+			"^react-native-gesture-handler$": "react-native-gesture-handler/src",
+			"^react-native-gesture-handler/(ReanimatedSwipeable)$":
+				"react-native-gesture-handler/src/components/$1",
+		},
 		resolver: "react-native-worklets/jest/resolver.js",
 		setupFilesAfterEnv: ["<rootDir>/test/support/setupPhone.ts"],
 		transform: { "\\.bin$": "jest-expo/src/preset/assetFileTransformer.js" },
