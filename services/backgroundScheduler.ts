@@ -2,7 +2,10 @@ import * as BackgroundTask from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 
 export interface BackgroundScheduler {
-	/** Requests periodic runs. Resolves to false when the system restricts background work. */
+	/**
+	 * Requests periodic runs, and resolves to whether the task is registered. True guarantees no
+	 * run: expo-background-task reads neither Background App Refresh nor battery restrictions.
+	 */
 	scheduleRefresh(): Promise<boolean>;
 }
 
