@@ -1,9 +1,3 @@
-import { createServer } from "node:http";
-import serveFiles from "serve-handler";
+import { startBuildServer } from "./buildServer";
 
-const options = { public: "build/web", rewrites: [{ source: "**", destination: "/index.html" }] };
-
-createServer((request, response) => serveFiles(request, response, options)).listen(
-	Number(process.env.PORT),
-	"127.0.0.1",
-);
+startBuildServer(Number(process.env.PORT));

@@ -2,7 +2,7 @@ import sharp from "sharp";
 
 const IMAGE_DIRECTORY = "assets/images";
 /** WidgetKit draws nothing for a complication whose image is too large. */
-const WATCH_MOON_SIZE_PX = 96;
+const WATCH_MOON_SIZE_PX = 72;
 
 interface IconVariant {
 	fileName: string;

@@ -43,5 +43,5 @@ export function AltimeterSection({ status, options }: AirportView) {
 
 const styles = StyleSheet.create({
 	row: { columnGap: SPACING.medium },
-	trend: { flexGrow: 1, flexBasis: scaleSize(155) },
+	trend: { flexGrow: 1, flexBasis: scaleSize(125) },
 });

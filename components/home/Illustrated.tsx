@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Row } from "@/components/common/Row";
-import { scaleSize } from "@/utils/scale";
 
 interface IllustratedProps {
 	graphic: ReactNode;
@@ -19,5 +18,5 @@ export function Illustrated({ graphic, children }: IllustratedProps) {
 }
 
 const styles = StyleSheet.create({
-	text: { flex: 1, minWidth: scaleSize(160) },
+	text: { flexGrow: 1, flexShrink: 1 },
 });

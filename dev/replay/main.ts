@@ -5,6 +5,7 @@ import { runCurrencyCase } from "./currencyCase";
 import { runImportCase } from "./importCase";
 import { findMismatches } from "./mismatches";
 import { runSearchCase } from "./searchCase";
+import { runWatchCase } from "./watchCase";
 import { runWeatherCase } from "./weatherCase";
 
 const RUNNERS_BY_KIND: Record<string, (replayCase: ReplayCase) => unknown> = {
@@ -13,6 +14,7 @@ const RUNNERS_BY_KIND: Record<string, (replayCase: ReplayCase) => unknown> = {
 	currency: runCurrencyCase,
 	import: runImportCase,
 	search: runSearchCase,
+	watch: runWatchCase,
 	weather: runWeatherCase,
 };
 

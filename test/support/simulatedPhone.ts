@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { AIRPORT_ASSET_PATH, loadBundledAirport } from "@/dev/bundledAirports";
 import { createObservable } from "@/dev/observable";
 import { DEFAULT_ENVIRONMENT } from "@/dev/standIns/environment";
+import { createMemoryStorage } from "@/dev/standIns/memoryStorage";
 import { createSimulatedServices } from "@/dev/standIns/simulatedServices";
 import { createSimulatedWatch } from "@/dev/watch/simulatedWatch";
 import { favoriteAdded } from "@/store/favorites/favoritesSlice";
@@ -9,17 +10,6 @@ import { createRuntime } from "@/store/runtime";
 import { settingsChanged } from "@/store/settings/settingsSlice";
 import { MINUTE_MS } from "@/utils/time";
 import { NOW, WITHIN_GROUPS } from "./weatherFixtures";
-
-export function createMemoryStorage(initialRows = {}) {
-	const rows = new Map(Object.entries(initialRows));
-	return {
-		rows,
-		getItem: async (key) => rows.get(key) ?? null,
-		setItem: async (key, value) => void rows.set(key, value),
-		removeItem: async (key) => void rows.delete(key),
-		getAllKeys: async () => [...rows.keys()],
-	};
-}
 
 /** A phone whose clock stands at NOW until moved. Its storage and notifications outlive a relaunch. */
 export function createSimulatedPhone({ storedRows, ...environmentOverrides } = {}) {
