@@ -1,6 +1,7 @@
+import { createMemoryStorage } from "@/dev/standIns/memoryStorage";
 import { createSampleLog } from "@/dev/sampleLog";
 import { createNightEntry } from "@/test/support/logFixtures";
-import { createMemoryStorage, launchPhone } from "@/test/support/simulatedPhone";
+import { launchPhone } from "@/test/support/simulatedPhone";
 import { formatRows } from "@/test/support/watchFixtures";
 import {
 	createAirport,
