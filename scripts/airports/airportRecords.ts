@@ -25,9 +25,17 @@ export interface AirportRecord {
 	hasScheduledService: boolean;
 }
 
+/**
+ * The type is free text: "TWR 1", "TWR/APP", "TOWER". "TWR: BIRK" is another airport's tower, and
+ * AFIS and radio stations only advise.
+ */
+function isTowerFrequency(type: string): boolean {
+	return /TWR(?!:)|TOWER/.test(type) && !/AFIS|RADIO/.test(type);
+}
+
 function findToweredIdents({ airports, frequencies, towerCorrections }: SourceData): Set<string> {
 	const idents = new Set([
-		...frequencies.filter((row) => row.type === "TWR").map((row) => row.airport_ident),
+		...frequencies.filter((row) => isTowerFrequency(row.type)).map((row) => row.airport_ident),
 		...airports.filter((row) => row.type === "large_airport").map((row) => row.ident),
 	]);
 	for (const { ident, towered } of towerCorrections) {
