@@ -33,13 +33,13 @@ export function formatLocation(
 }
 
 /** Returns "4.2 NM" below 10 NM and "12 NM" from there on. */
-export function formatDistance(distanceNm: number): string {
+function formatDistance(distanceNm: number): string {
 	const roundedNm = Math.round(distanceNm * 10) / 10;
 	return `${roundedNm < 10 ? roundedNm : formatInteger(distanceNm)} NM`;
 }
 
 /** Returns the nearest of the eight compass points, such as "NW". */
-export function formatCompassPoint(bearingDeg: number): string {
+function formatCompassPoint(bearingDeg: number): string {
 	return COMPASS_POINTS[Math.round(normalizeDegrees(bearingDeg) / 45) % COMPASS_POINTS.length]!;
 }
 

@@ -73,3 +73,10 @@ test("says when entries are dated after today", () => {
 		explainLog("night", [createNightEntry("2026-09-02")], "2026-09-01").futureEntriesNote,
 	).toBe("Your log has 1 entry dated after today. Nothing counts before its date.");
 });
+
+test("a lapsed instructor is told that a refresher course reinstates for 3 months only", () => {
+	const log = [createEntry("refresher", "2024-01-15")];
+	expect(explainLog("refresher", log, "2026-08-01").nextStep).toContain(
+		"only in the 3 calendar months after that. Later, you need a practical test.",
+	);
+});

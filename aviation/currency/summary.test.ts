@@ -11,7 +11,7 @@ import {
 import { addCalendarDays } from "@/utils/calendar";
 import { createIfrAnswer } from "./ifrQuestion";
 import { getCurrencyStatus, getCurrencyStatuses } from "./statuses";
-import { isSummaryValidOn, logSummarySchema, summarizeLog } from "./summary";
+import { logSummarySchema, summarizeLog } from "./summary";
 
 const dayOffset = fc.noBias(fc.integer({ min: -300, max: 0 }));
 
@@ -40,23 +40,6 @@ test("the summary of 5,000 entries is under 1 KB", () => {
 	const today = "2027-01-07";
 	const summary = summarizeLog(createSampleLog({ entryCount: 5000, today, seed: 1 }), today);
 	expect(JSON.stringify(summary).length).toBeLessThan(1024);
-});
-
-test("isSummaryValidOn is true exactly when summarizing again would change nothing", () => {
-	fc.assert(
-		fc.property(
-			logArbitrary,
-			dayOffset,
-			dayOffset,
-			({ entries, today }, firstOffset, secondOffset) => {
-				const summary = summarizeLog(entries, addCalendarDays(today, firstOffset));
-				const otherDate = addCalendarDays(today, secondOffset);
-				const isUnchanged =
-					JSON.stringify(summarizeLog(entries, otherDate)) === JSON.stringify(summary);
-				expect(isSummaryValidOn(summary, otherDate)).toBe(isUnchanged);
-			},
-		),
-	);
 });
 
 describe.each([

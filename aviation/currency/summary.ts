@@ -51,13 +51,3 @@ export function summarizeLog(entries: readonly LogEntryDraft[], today: CalendarD
 		refresher: summarizeAnchor(selectItemEntries(anchorEntries, "refresher")),
 	};
 }
-
-/** False when `today` has crossed an entry's date, in either direction: summarize the log again. */
-export function isSummaryValidOn(
-	{ latestEntryDate, nextEntryDate }: LogSummary,
-	today: CalendarDate,
-): boolean {
-	return (
-		(!latestEntryDate || latestEntryDate <= today) && (!nextEntryDate || today < nextEntryDate)
-	);
-}

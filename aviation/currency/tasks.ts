@@ -33,12 +33,12 @@ export function createTaskDatesSchema(task: Task) {
 	return v.pipe(v.array(calendarDateSchema), v.maxLength(REQUIRED_COUNTS[task]));
 }
 
-export function findEarliestDate(dates: readonly (CalendarDate | null)[]): CalendarDate | null {
+function findEarliestDate(dates: readonly (CalendarDate | null)[]): CalendarDate | null {
 	return dates.filter((date) => date !== null).sort()[0] ?? null;
 }
 
 /** Returns the entry of each of the latest required repetitions, so an entry can repeat. */
-export function findLatestRepetitions<Entry extends LogEntryDraft>(
+function findLatestRepetitions<Entry extends LogEntryDraft>(
 	entriesNewestFirst: readonly Entry[],
 	task: Task,
 ): Entry[] {

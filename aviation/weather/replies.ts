@@ -7,7 +7,7 @@ import { decodeTaf } from "./decode/taf";
 import type { Metar, Taf } from "./types";
 
 /** Bodies of this many characters or more are refused before parsing. */
-export const MAX_REPLY_LENGTH = 10_000_000;
+const MAX_REPLY_LENGTH = 10_000_000;
 
 export type ReplyErrorReason = "oversized" | "invalidJson" | "unexpectedShape";
 

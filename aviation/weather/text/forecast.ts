@@ -25,16 +25,6 @@ export function formatPeriodStart(
 	return completedAt > now ? `By ${formatDayAndTime(completedAt, now, options)}` : "Now";
 }
 
-/** Returns "15:00 to Sat 03:00". */
-export function formatPeriodSpan(
-	period: TafPeriod,
-	now: Timestamp,
-	options: DisplayOptions,
-): string {
-	const start = formatDayAndTime(period.startsAt, now, options);
-	return `${start} to ${formatDayAndTime(period.endsAt, period.startsAt, options)}`;
-}
-
 /** Returns "TEMPO", "PROB30", "PROB30 TEMPO" or "BECMG"; null for other periods. */
 export function formatPeriodBadge({ changeType, probabilityPercent }: TafPeriod): string | null {
 	if (changeType === "BASE" || changeType === "FM") return null;

@@ -28,11 +28,6 @@ export function formatSky({ ceilingFt, cloudLayers, mayHaveHighCloud }: Sky): st
 	return mayHaveHighCloud ? "No low cloud" : "Clear";
 }
 
-/** Every layer: "FEW 400, BKN 4,500". */
-export function formatCloudLayers(sky: Sky): string {
-	return sky.cloudLayers.map(formatCloudLayer).join(", ") || formatSky(sky);
-}
-
 /** Returns "2,500 ft", "None" or a dash. */
 export function formatCeiling(ceilingFt: Sky["ceilingFt"]): string {
 	return ceilingFt === "none" ? "None" : formatFeet(ceilingFt);
