@@ -7,7 +7,6 @@ import {
 	WEATHER_TIMEOUT_MS,
 	WEATHER_USER_AGENT,
 } from "@/aviation/weather/api";
-import { isInFuture } from "@/aviation/weather/freshness";
 import {
 	decodeMetarReply,
 	decodeStationReply,
@@ -16,10 +15,12 @@ import {
 	type ReportingStation,
 	type ReportReply,
 } from "@/aviation/weather/replies";
+import { findResponseFailure, type ResponseFailure } from "@/aviation/weather/response";
+import { getNextBackoff, isBackingOff, NO_BACKOFF } from "@/aviation/weather/responseBackoff";
 import type { Metar, Taf } from "@/aviation/weather/types";
 import { splitIntoChunks } from "@/utils/arrays";
 import { runWithTimeout, TimeoutError } from "@/utils/async";
-import { MINUTE_MS, type Timestamp } from "@/utils/time";
+import type { Timestamp } from "@/utils/time";
 
 export type Reports<Report> = Omit<ReportReply<Report>, "isTruncated">;
 
@@ -30,7 +31,7 @@ export interface WeatherService {
 	fetchStations(box: BoundingBox): Promise<ReportingStation[]>;
 }
 
-export type WeatherFailure = "unreachable" | "timeout" | "refused" | "unreadable" | "clockBehind";
+export type WeatherFailure = "unreachable" | "timeout" | ResponseFailure;
 
 export type FetchText = (
 	url: string,
@@ -47,32 +48,34 @@ interface WeatherClientOptions {
 	getTime(): Timestamp;
 }
 
-const MAX_BACKOFF_MS = 15 * MINUTE_MS;
 /** Bounds the number of requests when every station reply is truncated. */
 const MIN_BOX_HEIGHT_DEG = 1;
 
-class RefusedError extends Error {}
-class ClockBehindError extends Error {}
+class ResponseError extends Error {
+	readonly failure: ResponseFailure;
+
+	constructor(failure: ResponseFailure, message: string) {
+		super(message);
+		this.failure = failure;
+	}
+}
 
 export function classifyWeatherError(error: unknown): WeatherFailure {
 	if (error instanceof TimeoutError) return "timeout";
-	if (error instanceof RefusedError) return "refused";
-	if (error instanceof ClockBehindError) return "clockBehind";
+	if (error instanceof ResponseError) return error.failure;
 	return error instanceof WeatherReplyError ? "unreadable" : "unreachable";
 }
 
 /** Returns a GET function with a timeout, and exponential backoff after an HTTP error. */
 function createRequester({ baseUrl, fetch, getTime }: WeatherClientOptions) {
-	let backoff = { startedAt: 0, durationMs: 0 };
-
-	function isBackingOff(): boolean {
-		const elapsedMs = getTime() - backoff.startedAt;
-		return elapsedMs >= 0 && elapsedMs < backoff.durationMs;
-	}
+	let backoff = NO_BACKOFF;
 
 	return async function requestBody(path: string): Promise<string> {
-		if (isBackingOff())
-			throw new RefusedError(`GET ${path} skipped during a ${backoff.durationMs} ms backoff`);
+		if (isBackingOff(backoff, getTime()))
+			throw new ResponseError(
+				"refused",
+				`GET ${path} skipped during a ${backoff.durationMs} ms backoff`,
+			);
 		const { status, date, body } = await runWithTimeout(async (signal) => {
 			const headers = { "User-Agent": WEATHER_USER_AGENT };
 			const response = await fetch(baseUrl + path, { signal, headers, credentials: "omit" });
@@ -83,19 +86,11 @@ function createRequester({ baseUrl, fetch, getTime }: WeatherClientOptions) {
 			};
 		}, WEATHER_TIMEOUT_MS);
 
-		if (status !== 200 && status !== 204) {
-			const durationMs = Math.min(backoff.durationMs * 2 || MINUTE_MS, MAX_BACKOFF_MS);
-			// Concurrent requests that fail together count as one refusal.
-			if (!isBackingOff()) backoff = { startedAt: getTime(), durationMs };
-			throw new RefusedError(`GET ${path} returned status ${status}`);
-		}
-		if (!isBackingOff()) backoff = { startedAt: 0, durationMs: 0 };
-		// By a slow clock, current reports are dated in the future and old ones appear fresh.
-		if (date && isInFuture(Date.parse(date), getTime()))
-			throw new ClockBehindError(`Date header "${date}" is ahead of the device clock`);
-		// Only status 204 means "no data".
-		if (status === 200 && body === "")
-			throw new WeatherReplyError("invalidJson", `GET ${path} returned an empty body`);
+		const now = getTime();
+		backoff = getNextBackoff(backoff, status, now);
+		const failure = findResponseFailure({ status, date, body }, now);
+		if (failure)
+			throw new ResponseError(failure, `GET ${path} failed: ${failure}, status ${status}`);
 		return body;
 	};
 }

@@ -18,6 +18,10 @@ describe("weather", () => {
 		["an HTML page", { status: 200, body: "<html>" }],
 		["status 200 without a body", { status: 200 }],
 		[
+			"a Date header ahead of the clock",
+			{ status: 204, date: new Date(addMinutes(180)).toUTCString() },
+		],
+		[
 			"another station's report",
 			{
 				status: 200,

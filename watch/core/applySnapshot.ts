@@ -5,6 +5,7 @@ import {
 	type AlertState,
 	type AlertUpdate,
 } from "@/aviation/minimums/alertState";
+import { NO_BACKOFF } from "@/aviation/weather/responseBackoff";
 import { mergeStationWeather } from "@/aviation/weather/stationWeather";
 import type { Timestamp } from "@/utils/time";
 import { createEffects } from "./effects";
@@ -55,6 +56,7 @@ export function applySnapshot(
 		alertState: alerts.state,
 		lastRequestAt: retained?.lastRequestAt ?? null,
 		lastFailureAt: retained?.lastFailureAt ?? null,
+		backoffs: state?.backoffs ?? { metar: NO_BACKOFF, taf: NO_BACKOFF },
 	};
 	return { state: nextState, effects: createEffects(nextState, alerts.commands, now) };
 }

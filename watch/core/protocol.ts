@@ -1,6 +1,7 @@
 // The interface between the core and its host. Sources/WatchEngine declares it in Swift, whose
 // enums are encoded as objects with one key.
 import type { ScheduledNotification } from "@/aviation/notification";
+import type { WeatherResponse } from "@/aviation/weather/response";
 import type { Timestamp } from "@/utils/time";
 import type { ComplicationTimeline, Page } from "./faces";
 import type { TimeZoneTable } from "./sync/timeZoneTable";
@@ -12,11 +13,10 @@ export interface FetchRequest {
 	timeoutMs: number;
 }
 
-export interface FetchResponse {
+export interface FetchResponse extends Omit<WeatherResponse, "status"> {
 	requestId: string;
 	/** The HTTP status; absent after a timeout or a network error. */
 	status?: number;
-	body: string;
 }
 
 export type CoreEvent =

@@ -2,6 +2,7 @@ import * as v from "valibot";
 import { getAirportStatus, type AirportStatus } from "@/aviation/airportStatus";
 import { logSummarySchema } from "@/aviation/currency/summary";
 import { alertStateSchema } from "@/aviation/minimums/alertState";
+import { backoffSchema } from "@/aviation/weather/responseBackoff";
 import { stationWeatherSchema } from "@/aviation/weather/types";
 import type { DisplayOptions } from "@/utils/displayOptions";
 import type { Timestamp } from "@/utils/time";
@@ -22,6 +23,7 @@ export const watchStateSchema = v.object({
 	lastRequestAt: v.nullable(v.number()),
 	/** When a METAR request last failed. */
 	lastFailureAt: v.nullable(v.number()),
+	backoffs: v.object({ metar: backoffSchema, taf: backoffSchema }),
 });
 
 export type WatchState = v.InferOutput<typeof watchStateSchema>;

@@ -30,6 +30,33 @@ test("leaves the refresh to a reachable phone until the phone is overdue", () =>
 	expect([15, 18].map((minute) => countRequests(watch, minute))).toEqual([0, 2]);
 });
 
+test("fetches at once when a reachable phone's snapshot has no weather", () => {
+	const watch = createTestWatch(createSnapshot({ weather: null }));
+	watch.device.isPhoneReachable = true;
+	expect(countRequests(watch, 1)).toBe(2);
+});
+
+test("backoff doubles after each refusal", () => {
+	const watch = createTestWatch(createSnapshot({ weather: null }));
+	const requestMinutes = [];
+	for (let minute = 0; minute <= 8; minute++) {
+		if (countRequests(watch, minute) === 0) continue;
+		requestMinutes.push(minute);
+		watch.sendResponse("metar", { status: 429 });
+		watch.sendResponse("taf", { status: 429 });
+	}
+	expect(requestMinutes).toEqual([0, 1, 3, 7]);
+});
+
+test("a failed TAF request is retried without the METAR request", () => {
+	const watch = createTestWatch(createSnapshot({ weather: null }));
+	watch.sendResponse("metar", { status: 204 });
+	watch.sendResponse("taf", { status: 500 });
+	expect(watch.sendTick(addMinutes(1)).requests).toMatchObject([
+		{ url: expect.stringContaining("/taf?") },
+	]);
+});
+
 test("a clock set back does not suspend refreshes", () => {
 	expect(countRequests(createTestWatch(createSnapshot()), -600)).toBe(2);
 });

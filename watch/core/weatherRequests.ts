@@ -6,6 +6,7 @@ import {
 	WEATHER_USER_AGENT,
 } from "@/aviation/weather/api";
 import { isInFuture } from "@/aviation/weather/freshness";
+import { isBackingOff } from "@/aviation/weather/responseBackoff";
 import { METAR_HISTORY_HOURS } from "@/aviation/weather/stationWeather";
 import { MINUTE_MS, type Timestamp } from "@/utils/time";
 import type { Environment, FetchRequest } from "./protocol";
@@ -17,6 +18,10 @@ const MIN_REQUEST_INTERVAL_MS = MINUTE_MS;
 const TICK_TOLERANCE_MS = MINUTE_MS;
 /** The time that a running phone app gets to refresh and send its snapshot. */
 const PHONE_GRACE_MS = 2 * MINUTE_MS;
+
+export const REPORT_TYPES = ["metar", "taf"] as const;
+
+type ReportType = (typeof REPORT_TYPES)[number];
 
 /** A request's id is its path, so a late response for a previous airport matches neither. */
 export function getRequestIds(station: string) {
@@ -32,25 +37,30 @@ function createRequest(path: string): FetchRequest {
 	};
 }
 
-function isRefreshDue(state: WatchState, { now, device }: Environment): boolean {
+function isRequestDue(
+	state: WatchState,
+	reportType: ReportType,
+	{ now, device }: Environment,
+): boolean {
 	const isWithin = (time: Timestamp | null | undefined, durationMs: number) =>
 		typeof time === "number" && now - time < durationMs && !isInFuture(time, now);
-	const intervalMs = state.configuration.refreshIntervalMin * MINUTE_MS;
-
 	if (isWithin(state.lastRequestAt, MIN_REQUEST_INTERVAL_MS)) return false;
-	// A reachable phone whose app is suspended sends nothing, so the watch then fetches too.
-	if (device.isPhoneReachable && isWithin(state.snapshotSentAt, intervalMs + PHONE_GRACE_MS)) {
-		return false;
-	}
-	const checkTimes = [state.weather?.metarCheckedAt, state.weather?.tafCheckedAt];
-	return !checkTimes.every((time) => isWithin(time, intervalMs - TICK_TOLERANCE_MS));
+	if (isBackingOff(state.backoffs[reportType], now)) return false;
+
+	const intervalMs = state.configuration.refreshIntervalMin * MINUTE_MS;
+	const phoneIntervalMs = intervalMs + PHONE_GRACE_MS;
+	// A reachable phone whose app is suspended sends nothing, so it gets no grace.
+	const isPhoneActive = device.isPhoneReachable && isWithin(state.snapshotSentAt, phoneIntervalMs);
+	const maxAgeMs = isPhoneActive ? phoneIntervalMs : intervalMs - TICK_TOLERANCE_MS;
+	return !isWithin(state.weather?.[`${reportType}CheckedAt`], maxAgeMs);
 }
 
 export function requestWeatherIfDue(state: WatchState, environment: Environment): Transition {
 	const station = state.configuration.primary?.airport.station;
-	if (!station || !isRefreshDue(state, environment)) return { state };
+	const dueTypes = REPORT_TYPES.filter((type) => isRequestDue(state, type, environment));
+	if (!station || dueTypes.length === 0) return { state };
 	return {
 		state: { ...state, lastRequestAt: environment.now },
-		requests: Object.values(getRequestIds(station)).map(createRequest),
+		requests: dueTypes.map((type) => createRequest(getRequestIds(station)[type])),
 	};
 }
