@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { createEntry, createNightEntry } from "@/test/support/logFixtures";
 import { createSnapshot, createTestWatch, formatRows } from "@/test/support/watchFixtures";
 import { addMinutes, createAirport, NOW } from "@/test/support/weatherFixtures";
-import { DAY_MS } from "@/utils/time";
+import { DAY_MS, HOUR_MS } from "@/utils/time";
 import { listComplications } from ".";
 
 const TAF =
@@ -82,6 +82,17 @@ describe("without a reload", () => {
 		]);
 	});
 
+	test("the Moon agrees with its page at the quarter, when it changes fastest", () => {
+		const quarterAt = NOW + 7 * DAY_MS;
+		const watch = createFullWatch();
+		const openedWatch = createFullWatch();
+		watch.sendTick(quarterAt);
+		for (let time = quarterAt; time < quarterAt + DAY_MS; time += 2.5 * HOUR_MS) {
+			openedWatch.sendTick(time);
+			expect(openedWatch.getPage("sky").label).toContain(watch.getFace("moon", time).label);
+		}
+	});
+
 	test.each(ALL_IDS)("%s claims nothing a year later", (id) => {
 		expect(createFullWatch().getFace(id, NOW + 365 * DAY_MS).label).toMatch(
 			/Stale|No forecast|Open Tiedown/,
@@ -96,6 +107,26 @@ describe("without a reload", () => {
 				reloadedWatch.sendTick(time);
 				for (const id of ALL_IDS)
 					expect(watch.getFace(id, time)).toEqual(reloadedWatch.getFace(id));
+			}),
+			{ numRuns: 25 },
+		);
+	});
+
+	test("every number and category that a complication speaks is on its page", () => {
+		const listValues = (label) =>
+			label.match(/\d[\d:,.]*\d%?|\d%?|(marginal |low )?[VI]FR|Stale/gi) ?? [];
+		const watch = createFullWatch();
+		fc.assert(
+			fc.property(fc.noBias(fc.oneof(fc.nat(120), fc.nat(2 * 24 * 60))), (minute) => {
+				const openedWatch = createFullWatch();
+				openedWatch.sendTick(addMinutes(minute));
+				for (const { id, pageId } of listComplications()) {
+					expect(listValues(openedWatch.getPage(pageId).label.toLowerCase())).toEqual(
+						expect.arrayContaining(
+							listValues(watch.getFace(id, addMinutes(minute)).label.toLowerCase()),
+						),
+					);
+				}
 			}),
 			{ numRuns: 25 },
 		);

@@ -1,10 +1,15 @@
 import { getMoonPhase } from "@/aviation/sky/moonPhase";
 import { getNightPeriod } from "@/aviation/sky/nightPeriod";
 import { getRiseAndSet } from "@/aviation/sky/riseAndSet";
-import { formatIllumination, formatNightLandingHours } from "@/aviation/sky/skyText";
+import {
+	formatIllumination,
+	formatMoonPhase,
+	formatNightLandingHours,
+} from "@/aviation/sky/skyText";
 import { joinDetails } from "@/utils/text";
-import { HOUR_MS, toCalendarDate } from "@/utils/time";
+import { HOUR_MS, toCalendarDate, type Timestamp } from "@/utils/time";
 import { getForeignZoneName } from "@/utils/timeText";
+import { findChangeTimes } from "../changeTimes";
 import { drawMoon } from "../drawings/moon";
 import { selectAirportData, type AirportData, type FaceContext } from "../faceData";
 import type { ComplicationFace } from "../faces";
@@ -14,9 +19,8 @@ import { COLORS, createCaptions } from "../style";
 import { createTimelineBuilder, type Schedule } from "./group";
 import { createDailySchedule, createPeriodicSchedule } from "./schedules";
 
-/** The lit fraction changes by at most 1.5 percentage points in this time. */
-const MOON_STEP_MS = 3 * HOUR_MS;
-const MOON_ENTRY_COUNT = 32;
+const MOON_STEP_MS = 12 * HOUR_MS;
+const MOON_STEP_COUNT = 7;
 const SUN_DAY_COUNT = 7;
 
 function buildMoonFace({ airport, now }: AirportData): ComplicationFace {
@@ -27,6 +31,18 @@ function buildMoonFace({ airport, now }: AirportData): ComplicationFace {
 		content: { picture: { drawing: drawMoon(moonPhase), caption } },
 		label: speakMoonPhase(moonPhase),
 	};
+}
+
+/** Every change of the phase's name or percentage, so that the face always agrees with the page. */
+function getMoonSchedule({ state, now }: FaceContext): Schedule {
+	const { primary } = state.configuration;
+	if (!primary) return { changeTimes: [] };
+	const formatPhaseAt = (time: Timestamp) => formatMoonPhase(getMoonPhase(primary.airport, time));
+	const { changeTimes: steps, endsAt } = createPeriodicSchedule(now, MOON_STEP_MS, MOON_STEP_COUNT);
+	const phaseChanges = steps.flatMap((time) =>
+		findChangeTimes(formatPhaseAt, time, time + MOON_STEP_MS),
+	);
+	return { changeTimes: [...steps, ...phaseChanges], endsAt };
 }
 
 function buildSunFace({ airport, now, options }: AirportData): ComplicationFace {
@@ -63,10 +79,7 @@ function getSunSchedule({ state, now, options }: FaceContext): Schedule {
 
 export const buildMoonTimelines = createTimelineBuilder({
 	selectData: selectAirportData,
-	getSchedule: ({ state, now }) =>
-		state.configuration.primary
-			? createPeriodicSchedule(now, MOON_STEP_MS, MOON_ENTRY_COUNT)
-			: { changeTimes: [] },
+	getSchedule: getMoonSchedule,
 	complications: [
 		{ id: "moon", buildFace: buildMoonFace },
 		{ id: "moonPhase", buildFace: buildMoonFace },

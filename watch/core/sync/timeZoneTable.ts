@@ -1,5 +1,6 @@
 import * as v from "valibot";
-import { DAY_MS, MINUTE_MS, UTC_TIME_ZONE, type Timestamp, type TimeZone } from "@/utils/time";
+import { DAY_MS, UTC_TIME_ZONE, type Timestamp, type TimeZone } from "@/utils/time";
+import { findChangeTimes } from "../changeTimes";
 
 /** Shorter than the shortest period between two offset changes, which is Morocco's Ramadan. */
 const SAMPLE_INTERVAL_MS = 21 * DAY_MS;
@@ -21,15 +22,6 @@ export const timeZoneTableSchema = v.object({
 
 export type TimeZoneTable = v.InferOutput<typeof timeZoneTableSchema>;
 
-/** Bisects between two whole minutes with different offsets. */
-function findTransition(timeZone: TimeZone, earlier: Timestamp, later: Timestamp): Timestamp {
-	if (later - earlier <= MINUTE_MS) return later;
-	const middle = earlier + Math.floor((later - earlier) / MINUTE_MS / 2) * MINUTE_MS;
-	return timeZone.getOffsetMin(middle) === timeZone.getOffsetMin(earlier)
-		? findTransition(timeZone, middle, later)
-		: findTransition(timeZone, earlier, middle);
-}
-
 export function createTimeZoneTable(timeZone: TimeZone, now: Timestamp): TimeZoneTable {
 	const createPeriod = (startsAt: Timestamp) => ({
 		startsAt,
@@ -40,10 +32,8 @@ export function createTimeZoneTable(timeZone: TimeZone, now: Timestamp): TimeZon
 	const endsAt = startsAt + SAMPLE_COUNT * SAMPLE_INTERVAL_MS;
 	const periods = [createPeriod(startsAt)];
 	for (let time = startsAt; time < endsAt; time += SAMPLE_INTERVAL_MS) {
-		const nextTime = time + SAMPLE_INTERVAL_MS;
-		if (timeZone.getOffsetMin(nextTime) !== periods.at(-1)?.offsetMin) {
-			periods.push(createPeriod(findTransition(timeZone, time, nextTime)));
-		}
+		const transitions = findChangeTimes(timeZone.getOffsetMin, time, time + SAMPLE_INTERVAL_MS);
+		periods.push(...transitions.map(createPeriod));
 	}
 	return { periods, endsAt };
 }
