@@ -1,7 +1,10 @@
+import { defineCaseTests } from "@/test/support/replayCases";
 import { createMetarRecord } from "@/test/support/weatherFixtures";
 import { runWatchCase } from "./watchCase";
 
-test("gives the family and spoken label of all 16 complications", async () => {
+defineCaseTests("watch.jsonl", { watch: runWatchCase });
+
+test("a case without an airport takes it from the METAR", async () => {
 	const { complications } = await runWatchCase({
 		given: {
 			now: "2027-01-07T18:10:00Z",

@@ -64,6 +64,13 @@ describe.each([
 		expect(getSetting("PRODUCT_BUNDLE_IDENTIFIER")).toBe(bundleId);
 	});
 
+	test("has the phone app's version and build number, as embedding requires", () => {
+		const phonePlist = prebuild.readText("ios/Tiedown/Info.plist");
+		const readValue = (key) => phonePlist.match(new RegExp(`${key}</key>\\s*<string>(.*)<`))[1];
+		expect(getSetting("MARKETING_VERSION")).toBe(readValue("CFBundleShortVersionString"));
+		expect(String(getSetting("CURRENT_PROJECT_VERSION"))).toBe(readValue("CFBundleVersion"));
+	});
+
 	test("links its package products", () => {
 		const { files } = getTarget(targetName).getFrameworksBuildPhase().props;
 		expect(files.flatMap(({ props }) => props.productRef?.props.productName ?? [])).toEqual(
