@@ -38,8 +38,8 @@ if (Platform.OS === "ios") {
 
 	test("passes a message to the session", async () => {
 		const nativeModule = mockNativeModule();
-		await createNativeWatchLink().sendMessage("snapshot");
-		expect(nativeModule.sendMessage).toHaveBeenCalledWith("snapshot");
+		await createNativeWatchLink().sendMessage("snapshot", "reply");
+		expect(nativeModule.sendMessage).toHaveBeenCalledWith("snapshot", "reply");
 	});
 
 	test("reports changes until unsubscribed", () => {

@@ -8,6 +8,8 @@ export interface SimulatedLinkState extends WatchLinkState {
 	/** Each direction queues only its latest message, as an application context does. */
 	queuedForWatch?: string;
 	queuedForPhone?: string;
+	/** The phone's reply to a live message. */
+	replyText?: string;
 }
 
 export const DEFAULT_LINK_STATE: SimulatedLinkState = {
@@ -30,13 +32,18 @@ export function createSimulatedLink({
 	return {
 		isSupported: true,
 		readState: async () => getState(),
-		async sendMessage(text) {
+		async sendMessage(text, replyText) {
 			if (!hasWatchApp(getState())) throw new Error("The watch app is not installed");
-			updateState({ queuedForWatch: text });
+			updateState({ queuedForWatch: text, replyText });
 		},
 		subscribeToChanges: (onChange) =>
 			subscribe((changes) => {
-				if (["isPaired", "isAppInstalled", "lastMessage"].some((key) => key in changes)) onChange();
+				if (
+					["isPaired", "isAppInstalled", "lastMessage", "lastLiveMessage"].some(
+						(key) => key in changes,
+					)
+				)
+					onChange();
 			}),
 	};
 }

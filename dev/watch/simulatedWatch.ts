@@ -54,7 +54,7 @@ export function createSimulatedWatch({
 	async function runCore(event: CoreEvent): Promise<void> {
 		if (!hasWatchApp(linkState.getState())) return;
 		const now = clock.getTime();
-		const { state, effects, requests, pageSet, timelines } = handleEvent({
+		const { state, effects, requests, liveMessage, pageSet, timelines } = handleEvent({
 			state: storage.getState().state,
 			event,
 			now,
@@ -67,9 +67,16 @@ export function createSimulatedWatch({
 			.getState()
 			.timelines.filter((kept) => !timelines.some(({ id }) => id === kept.id));
 		display.updateState({ now, pages: pageSet.pages, timelines: [...keptTimelines, ...timelines] });
+		if (liveMessage) await sendLiveMessage(liveMessage);
 		await Promise.all(
 			requests.map(async (request) => runCore({ response: await fetchResponse(request) })),
 		);
+	}
+
+	async function sendLiveMessage(text: string): Promise<void> {
+		const { replyText = "" } = linkState.getState();
+		linkState.updateState({ lastLiveMessage: text });
+		await runCore({ phoneReply: { text: replyText } });
 	}
 
 	async function exchangeMessages(): Promise<void> {
@@ -113,6 +120,8 @@ export function createSimulatedWatch({
 			queuedForWatch: undefined,
 			queuedForPhone: undefined,
 			lastMessage: undefined,
+			lastLiveMessage: undefined,
+			replyText: undefined,
 		});
 	});
 

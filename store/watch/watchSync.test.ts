@@ -181,6 +181,27 @@ describe("one crossing", () => {
 		expect(countAlerts(phone)).toEqual({ phone: 0, watch: 1 });
 	});
 
+	test("gives only the phone's alert when the watch fetches before the snapshot arrives", async () => {
+		const phone = await launchPairedPhone();
+		await phone.receiveMetar(EXCEEDED_GROUPS, 20);
+		await phone.advanceClock(MINUTE_MS);
+		await updateLink(phone, { queuedForWatch: undefined });
+		await runSyncCycle(phone);
+		expect(getWatchText(phone)).toContain("Minimums exceeded");
+		expect(countAlerts(phone)).toEqual({ phone: 1, watch: 0 });
+	});
+
+	test("gives only the watch's alert when the phone has only its live message", async () => {
+		const phone = await launchPairedPhone();
+		const { lastMessage } = phone.watch.linkState.getState();
+		phone.runtime.dispose();
+		await phone.receiveMetar(EXCEEDED_GROUPS, 20);
+		await runSyncCycle(phone);
+		await updateLink(phone, { lastMessage });
+		await phone.launch();
+		expect(countAlerts(phone)).toEqual({ phone: 0, watch: 1 });
+	});
+
 	test("gives one from each while they are apart, and no more once they meet", async () => {
 		const phone = await launchPairedPhone();
 		for (const isReachable of [false, false, true, true]) {
@@ -189,6 +210,22 @@ describe("one crossing", () => {
 			await runSyncCycle(phone);
 		}
 		expect(countAlerts(phone)).toEqual({ phone: 1, watch: 1 });
+	});
+
+	test("that the watch took over while apart returns to the phone once they meet", async () => {
+		const phone = await launchPairedPhone();
+		for (const groups of [EXCEEDED_GROUPS, WITHIN_GROUPS, EXCEEDED_GROUPS])
+			await phone.receiveMetar(groups);
+		await runSyncCycle(phone);
+		await phone.updateEnvironment({ isForeground: false });
+		await updateLink(phone, { isReachable: false });
+		await phone.advanceClock(20 * MINUTE_MS);
+		await runSyncCycle(phone);
+		expect(countAlerts(phone)).toEqual({ phone: 2, watch: 1 });
+		await updateLink(phone, { isReachable: true });
+		await runSyncCycle(phone);
+		await runSyncCycle(phone);
+		expect(countAlerts(phone)).toEqual({ phone: 2, watch: 0 });
 	});
 
 	test("that both delayed while apart keeps only the phone's alert once they meet", async () => {

@@ -1,7 +1,13 @@
 import { mergeAlertStates } from "@/aviation/minimums/alertMerge";
+import { findMaxBy } from "@/aviation/weather/ranking";
 import type { AppleWatchLink, WatchLinkState } from "@/services/watchLink";
 import { coalesceCalls, yieldToEventLoop, type Unsubscribe } from "@/utils/async";
-import { decodeWatchReport, encodeMessage } from "@/watch/core/sync/messages";
+import {
+	decodeWatchReport,
+	encodeMessage,
+	encodePhoneReply,
+	type WatchReport,
+} from "@/watch/core/sync/messages";
 import type { StoreListener } from "../listeners";
 import { applyAlertUpdate } from "../notifications/alertListener";
 import type { AppThunk } from "../types";
@@ -11,6 +17,7 @@ import {
 	selectCanSync,
 	sendFailed,
 	snapshotSent,
+	syncRequested,
 	type WatchAvailability,
 } from "./watchSlice";
 
@@ -27,7 +34,9 @@ const snapshotListener: StoreListener = {
 		const snapshot = buildSnapshot(getState(), clock.getTime());
 		const text = encodeMessage(snapshot);
 		dispatch(snapshotSent(snapshot.version));
-		await watchLink.sendMessage(text).catch(() => dispatch(sendFailed()));
+		await watchLink
+			.sendMessage(text, encodePhoneReply(snapshot))
+			.catch(() => dispatch(sendFailed()));
 	},
 };
 
@@ -38,11 +47,16 @@ function getAvailability({ isPaired, isAppInstalled }: WatchLinkState): WatchAva
 	return isAppInstalled ? "available" : "notInstalled";
 }
 
+function findLatestReport({ lastMessage, lastLiveMessage }: WatchLinkState): WatchReport | null {
+	const reports = [lastMessage, lastLiveMessage].flatMap((text) => decodeWatchReport(text) ?? []);
+	return findMaxBy(reports, ({ sentAt }) => sentAt) ?? null;
+}
+
 function readLinkState(watchLink: AppleWatchLink): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { services }) => {
 		const linkState = await watchLink.readState();
 		const availability = getAvailability(linkState);
-		const report = availability === "available" ? decodeWatchReport(linkState.lastMessage) : null;
+		const report = availability === "available" ? findLatestReport(linkState) : null;
 		if (report === null) {
 			dispatch(linkChanged({ availability, lastReport: null }));
 			return;
@@ -57,6 +71,10 @@ function readLinkState(watchLink: AppleWatchLink): AppThunk<Promise<void>> {
 			device: "phone",
 		});
 		await dispatch(applyAlertUpdate(update, now));
+		// The watch cancels its own delayed alert only when a snapshot names the phone's.
+		const areBothDelayed =
+			alertState.delayedAlert?.device === "watch" && update.state.delayedAlert?.device === "phone";
+		if (areBothDelayed) dispatch(syncRequested());
 	};
 }
 

@@ -1,4 +1,3 @@
-import { reduceAlerts } from "@/aviation/minimums/alerts";
 import { findMaxBy } from "@/aviation/weather/ranking";
 import {
 	decodeMetarReply,
@@ -10,9 +9,9 @@ import {
 import { findResponseFailure } from "@/aviation/weather/response";
 import { getNextBackoff } from "@/aviation/weather/responseBackoff";
 import { mergeMetars, mergeTaf } from "@/aviation/weather/stationWeather";
-import { createEffects } from "./effects";
+import { checkAlerts } from "./alerts";
 import type { Environment, FetchResponse } from "./protocol";
-import { getDisplayOptions, getPrimaryStatus, type Transition, type WatchState } from "./state";
+import type { Transition, WatchState } from "./state";
 import { getRequestIds, REPORT_TYPES } from "./weatherRequests";
 
 /** Returns null for a failed request, and no reports only when the service says there are none. */
@@ -29,22 +28,6 @@ function readReports<Report>(
 		if (error instanceof WeatherReplyError) return null;
 		throw error;
 	}
-}
-
-function checkAlerts(state: WatchState, environment: Environment): Transition {
-	const { now, device } = environment;
-	const status = getPrimaryStatus(state, now);
-	// An alert that the watch cannot show must not count as told, or the phone would stay silent.
-	if (status === null || !state.configuration.areAlertsOn || !device.canNotify) return { state };
-	const alerts = reduceAlerts(state.alertState, {
-		status,
-		now,
-		options: getDisplayOptions(state, environment),
-		device: "watch",
-		isPhoneReachable: device.isPhoneReachable,
-	});
-	const nextState = { ...state, alertState: alerts.state };
-	return { state: nextState, effects: createEffects(nextState, alerts.commands, now) };
 }
 
 export function applyResponse(

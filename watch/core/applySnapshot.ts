@@ -1,28 +1,12 @@
-import { mergeAlertStates } from "@/aviation/minimums/alertMerge";
-import {
-	getCancelCommands,
-	INITIAL_ALERT_STATE,
-	type AlertState,
-	type AlertUpdate,
-} from "@/aviation/minimums/alertState";
+import { getCancelCommands, INITIAL_ALERT_STATE } from "@/aviation/minimums/alertState";
 import { NO_BACKOFF } from "@/aviation/weather/responseBackoff";
 import { mergeStationWeather } from "@/aviation/weather/stationWeather";
-import type { Timestamp } from "@/utils/time";
-import { createEffects } from "./effects";
+import { mergePhoneAlerts } from "./alerts";
+import { createCommandEffects, createReportEffect } from "./effects";
 import { getLogCache } from "./logCache";
 import type { Environment } from "./protocol";
 import type { Transition, WatchState } from "./state";
-import { decodeSnapshot, type Snapshot } from "./sync/messages";
-
-function updateAlertState(
-	local: AlertState,
-	{ configuration, alertState }: Snapshot,
-	now: Timestamp,
-): AlertUpdate {
-	return configuration.areAlertsOn
-		? mergeAlertStates(local, alertState, { now, device: "watch" })
-		: { state: alertState, commands: getCancelCommands(local, "watch") };
-}
+import { decodeSnapshot } from "./sync/messages";
 
 export function applySnapshot(
 	state: WatchState | null,
@@ -34,7 +18,7 @@ export function applySnapshot(
 	if (snapshot === null) return { state };
 	if (state !== null && snapshot.version <= state.snapshotVersion) {
 		// The report tells a phone whose clock was set back which version it has to exceed.
-		return { state, effects: createEffects(state, [], now) };
+		return { state, effects: [createReportEffect(state, now)] };
 	}
 	const { configuration } = snapshot;
 	const logCache = getLogCache(state, configuration.encodedLog, environment);
@@ -43,7 +27,6 @@ export function applySnapshot(
 	const isSameStation =
 		state?.configuration.primary?.airport.station === configuration.primary?.airport.station;
 	const retained = isSameStation ? state : null;
-	const alerts = updateAlertState(state?.alertState ?? INITIAL_ALERT_STATE, snapshot, now);
 	const nextState: WatchState = {
 		snapshotVersion: snapshot.version,
 		snapshotSentAt: snapshot.sentAt,
@@ -53,10 +36,16 @@ export function applySnapshot(
 		weather: snapshot.weather
 			? mergeStationWeather(retained?.weather, snapshot.weather, now)
 			: retained?.weather,
-		alertState: alerts.state,
+		alertState: state?.alertState ?? INITIAL_ALERT_STATE,
+		heldNotification: retained?.heldNotification ?? null,
 		lastRequestAt: retained?.lastRequestAt ?? null,
 		lastFailureAt: retained?.lastFailureAt ?? null,
 		backoffs: state?.backoffs ?? { metar: NO_BACKOFF, taf: NO_BACKOFF },
 	};
-	return { state: nextState, effects: createEffects(nextState, alerts.commands, now) };
+	if (configuration.areAlertsOn)
+		return mergePhoneAlerts(nextState, snapshot.alertState, environment);
+
+	const cancellations = createCommandEffects(getCancelCommands(nextState.alertState, "watch"), now);
+	const mutedState = { ...nextState, alertState: snapshot.alertState };
+	return { state: mutedState, effects: [...cancellations, createReportEffect(mutedState, now)] };
 }

@@ -4,20 +4,29 @@ import type { CoreEffect } from "./protocol";
 import type { WatchState } from "./state";
 import { encodeMessage } from "./sync/messages";
 
-function toEffect(command: AlertCommand, now: Timestamp): CoreEffect {
-	const { id } = command;
-	if (command.type === "cancel") return { cancel: { notificationId: id } };
-	if (command.type === "withdraw") return { withdraw: { notificationId: id } };
-	const deliverAt = command.type === "schedule" ? command.deliverAt : now;
-	return { schedule: { notification: { id, deliverAt, content: command.content } } };
+/** A "notify" command is delivered at `notifyAt`. */
+export function createCommandEffects(
+	commands: readonly AlertCommand[],
+	notifyAt: Timestamp,
+): CoreEffect[] {
+	return commands.flatMap((command): CoreEffect[] => {
+		const { id } = command;
+		const cancellation = { cancel: { notificationId: id } };
+		if (command.type === "cancel") return [cancellation];
+		// A held notification counts as delivered while it is still pending.
+		if (command.type === "withdraw") return [cancellation, { withdraw: { notificationId: id } }];
+		const deliverAt = command.type === "schedule" ? command.deliverAt : notifyAt;
+		return [{ schedule: { notification: { id, deliverAt, content: command.content } } }];
+	});
 }
 
-/** Runs `commands`, then reports the snapshot version and the alert state to the phone. */
-export function createEffects(
+export function encodeReport(
 	{ snapshotVersion, syncedAt, alertState }: WatchState,
-	commands: readonly AlertCommand[],
 	now: Timestamp,
-): CoreEffect[] {
-	const text = encodeMessage({ snapshotVersion, syncedAt, alertState, sentAt: now });
-	return [...commands.map((command) => toEffect(command, now)), { sendToPhone: { text } }];
+): string {
+	return encodeMessage({ snapshotVersion, syncedAt, alertState, sentAt: now });
+}
+
+export function createReportEffect(state: WatchState, now: Timestamp): CoreEffect {
+	return { sendToPhone: { text: encodeReport(state, now) } };
 }

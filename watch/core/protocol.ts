@@ -21,7 +21,10 @@ export interface FetchResponse extends Omit<WeatherResponse, "status"> {
 
 export type CoreEvent =
 	/** Sent on activation, on every minute in the foreground, and on a background refresh. */
-	{ tick: object } | { snapshot: { text: string } } | { response: FetchResponse };
+	| { tick: object }
+	| { snapshot: { text: string } }
+	| { response: FetchResponse }
+	| { phoneReply: { text: string } };
 
 export type CoreEffect =
 	/** Replaces a pending notification with the same id. A past `deliverAt` delivers at once. */
@@ -30,6 +33,7 @@ export type CoreEffect =
 	| { cancel: { notificationId: string } }
 	/** Removes a delivered notification. */
 	| { withdraw: { notificationId: string } }
+	/** Queues `text`, replacing any that the phone has not received. */
 	| { sendToPhone: { text: string } };
 
 export interface Environment {
@@ -51,6 +55,8 @@ export interface CoreOutput {
 	effects: CoreEffect[];
 	/** Each is to be answered with a `response` event. */
 	requests: FetchRequest[];
+	/** To be sent to the phone at once. Its reply, if one arrives, is a `phoneReply` event. */
+	liveMessage?: string;
 	/** The host hides the pages after `expiresAt`, because their ages and states no longer hold. */
 	pageSet: { pages: Page[]; expiresAt: Timestamp };
 	/** Each replaces the stored timeline with the same id. */

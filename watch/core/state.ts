@@ -6,6 +6,7 @@ import { backoffSchema } from "@/aviation/weather/responseBackoff";
 import { stationWeatherSchema } from "@/aviation/weather/types";
 import type { DisplayOptions } from "@/utils/displayOptions";
 import type { Timestamp } from "@/utils/time";
+import { heldNotificationSchema } from "./heldNotification";
 import type { CoreEffect, Environment, FetchRequest } from "./protocol";
 import { configurationSchema } from "./sync/messages";
 import { restoreTimeZone } from "./sync/timeZoneTable";
@@ -20,6 +21,7 @@ export const watchStateSchema = v.object({
 	logCache: v.object({ date: v.string(), summary: logSummarySchema }),
 	weather: v.optional(stationWeatherSchema),
 	alertState: alertStateSchema,
+	heldNotification: v.nullable(heldNotificationSchema),
 	lastRequestAt: v.nullable(v.number()),
 	/** When a METAR request last failed. */
 	lastFailureAt: v.nullable(v.number()),
@@ -32,6 +34,7 @@ export interface Transition {
 	state: WatchState | null;
 	effects?: CoreEffect[];
 	requests?: FetchRequest[];
+	liveMessage?: string;
 }
 
 export function getDisplayOptions(

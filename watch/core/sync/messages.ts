@@ -52,24 +52,28 @@ const watchReportSchema = v.object({
 	sentAt: v.number(),
 });
 
+/** Phone to watch, in reply to a report that was sent as a live message. */
+const phoneReplySchema = v.object({ alertState: alertStateSchema, minimums: minimumsSchema });
+
 export type Configuration = v.InferOutput<typeof configurationSchema>;
 export type Snapshot = v.InferOutput<typeof snapshotSchema>;
 export type WatchReport = v.InferOutput<typeof watchReportSchema>;
+type PhoneReply = v.InferOutput<typeof phoneReplySchema>;
 
-export function encodeMessage(body: Snapshot | WatchReport): string {
+export function encodeMessage(body: Snapshot | WatchReport | PhoneReply): string {
 	return JSON.stringify({ format: MESSAGE_FORMAT, body });
 }
 
-function createMessageSchema<Schema extends v.GenericSchema>(body: Schema) {
-	return v.object({ format: v.literal(MESSAGE_FORMAT), body });
+export function encodePhoneReply({ alertState, configuration }: Snapshot): string {
+	return encodeMessage({ alertState, minimums: configuration.minimums });
 }
 
-/** Returns null for a damaged message or an unknown format. */
-export function decodeSnapshot(text: string): Snapshot | null {
-	return parseJson(createMessageSchema(snapshotSchema), text)?.body ?? null;
+/** The decoder returns null for a damaged message or an unknown format. */
+function createDecoder<Body>(body: v.GenericSchema<unknown, Body>) {
+	const schema = v.object({ format: v.literal(MESSAGE_FORMAT), body });
+	return (text: string | undefined): Body | null => parseJson(schema, text)?.body ?? null;
 }
 
-/** Returns null for a damaged message or an unknown format. */
-export function decodeWatchReport(text: string | undefined): WatchReport | null {
-	return parseJson(createMessageSchema(watchReportSchema), text)?.body ?? null;
-}
+export const decodeSnapshot = createDecoder(snapshotSchema);
+export const decodeWatchReport = createDecoder(watchReportSchema);
+export const decodePhoneReply = createDecoder(phoneReplySchema);
