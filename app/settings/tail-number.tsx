@@ -1,5 +1,5 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { useController, useForm } from "react-hook-form";
+import { Controller, useForm } from "react-hook-form";
 import * as v from "valibot";
 import { AppText } from "@/components/common/AppText";
 import { TextField } from "@/components/controls/TextField";
@@ -13,20 +13,26 @@ export default function TailNumberScreen() {
 	const dispatch = useAppDispatch();
 	const tailNumber = useAppSelector((state) => state.settings.tailNumber);
 	const { control, formState, handleSubmit } = useForm({ resolver, defaultValues: { tailNumber } });
-	const { field, fieldState } = useController({ control, name: "tailNumber" });
+
 	const saveTailNumber = handleSubmit((values) => dispatch(settingsChanged(values)));
 	return (
 		<FormPage title="Tail Number" formState={formState} onSave={saveTailNumber}>
-			<TextField
-				autoFocus
-				label="Tail Number"
-				placeholder="N123AB"
-				autoCapitalize="characters"
-				autoCorrect={false}
-				value={field.value}
-				errorMessage={fieldState.error?.message}
-				onChangeText={field.onChange}
-				onSubmitEditing={() => saveTailNumber()}
+			<Controller
+				control={control}
+				name="tailNumber"
+				render={({ field, fieldState }) => (
+					<TextField
+						autoFocus
+						label="Tail Number"
+						placeholder="N123AB"
+						autoCapitalize="characters"
+						autoCorrect={false}
+						value={field.value}
+						errorMessage={fieldState.error?.message}
+						onChangeText={field.onChange}
+						onSubmitEditing={() => saveTailNumber()}
+					/>
+				)}
 			/>
 			<AppText color="muted">
 				It heads your morning briefing and is never sent to the weather service.

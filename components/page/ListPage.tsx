@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { Animated, FlatList, StyleSheet, View } from "react-native";
 import { Column } from "@/components/common/Column";
 import { SPACING } from "@/contexts/theme";
@@ -27,11 +27,12 @@ export function ListPage<Item>({
 	...headerProps
 }: ListPageProps<Item>) {
 	const { scrollProps, scrollTrack } = usePageScroll(onRefresh);
+	const deferredItems = useDeferredValue(items, []);
 	return (
 		<PageFrame {...headerProps}>
 			<AnimatedList
 				{...scrollProps}
-				data={items}
+				data={deferredItems}
 				initialNumToRender={7}
 				maxToRenderPerBatch={4}
 				windowSize={5}
