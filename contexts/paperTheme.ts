@@ -1,22 +1,22 @@
-import { configureFonts, MD3DarkTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 import { FONT_FAMILY, type Palette } from "./theme";
 
-/** Flattens Material 3 to the app's palette: square corners, no elevation tint, no transitions. */
+/** Flattens Material 3 to the app's palette: square corners and no elevation tint. */
 export function createPaperTheme(
 	{ background, foreground, muted, faint }: Palette,
 	isDark: boolean,
 ): MD3Theme {
 	return {
-		...MD3DarkTheme,
+		// Paper's Babel plugin cannot rewrite MD3DarkTheme, whose import bundles every component.
+		...DefaultTheme,
 		dark: isDark,
 		mode: "exact",
 		roundness: 0,
-		animation: { scale: 0 },
 		fonts: configureFonts({
 			config: { fontFamily: FONT_FAMILY, fontWeight: "400", letterSpacing: 0 },
 		}),
 		colors: {
-			...MD3DarkTheme.colors,
+			...DefaultTheme.colors,
 			primary: foreground,
 			onPrimary: background,
 			background,

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { AppText } from "@/components/common/AppText";
+import { LiveText } from "@/components/common/LiveText";
 import { Meter } from "@/components/common/Meter";
 import { Section } from "@/components/common/Section";
 import { TextButton } from "@/components/controls/TextButton";
@@ -39,7 +40,7 @@ export default function AirportDataScreen() {
 				onPress={rebuildData}
 			/>
 			{progress === null ? (
-				<AppText aria-live="polite">{outcome}</AppText>
+				<LiveText>{outcome}</LiveText>
 			) : (
 				<Meter fraction={progress} progressLabel="Rebuilding" />
 			)}

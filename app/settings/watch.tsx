@@ -1,4 +1,5 @@
 import { AppText } from "@/components/common/AppText";
+import { LiveText } from "@/components/common/LiveText";
 import { Section } from "@/components/common/Section";
 import { TextButton } from "@/components/controls/TextButton";
 import { Page } from "@/components/page/Page";
@@ -31,9 +32,7 @@ export default function WatchScreen() {
 	return (
 		<Page title="Watch">
 			<Section caption="Status">
-				<AppText variant="value" aria-live="polite">
-					{statusText}
-				</AppText>
+				<LiveText variant="value">{statusText}</LiveText>
 				<AppText color="muted">{EXPLANATIONS[status]}</AppText>
 			</Section>
 			{(status === "waiting" || status === "failed") && (

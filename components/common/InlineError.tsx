@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { AppIcon } from "./AppIcon";
-import { AppText } from "./AppText";
+import { LiveText } from "./LiveText";
 import { SPACING } from "@/contexts/theme";
 
 interface InlineErrorProps {
@@ -13,7 +13,7 @@ export function InlineError({ message }: InlineErrorProps) {
 	return (
 		<View style={styles.error}>
 			<AppIcon name="error" size={18} />
-			<AppText role="alert">{message}</AppText>
+			<LiveText role="alert">{message}</LiveText>
 		</View>
 	);
 }

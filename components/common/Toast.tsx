@@ -3,7 +3,7 @@ import { Snackbar } from "react-native-paper";
 import { MIN_TARGET_SIZE, TEXT_STYLES } from "@/contexts/theme";
 import { scaleSize } from "@/utils/scale";
 import { SECOND_MS } from "@/utils/time";
-import { AppText } from "./AppText";
+import { LiveText } from "./LiveText";
 
 export interface ToastContent {
 	message: string;
@@ -31,7 +31,7 @@ export function Toast({ message, onUndo, onDismiss }: ToastProps) {
 			}
 			onDismiss={onDismiss}
 		>
-			<AppText color="background">{message}</AppText>
+			<LiveText color="background">{message}</LiveText>
 		</Snackbar>
 	);
 }

@@ -2,7 +2,7 @@ import { useWatch } from "react-hook-form";
 import * as v from "valibot";
 import { describeDraftEffect } from "@/aviation/currency/draftEffect";
 import type { createEntryFormSchema } from "@/aviation/currency/entryForm";
-import { AppText } from "@/components/common/AppText";
+import { LiveText } from "@/components/common/LiveText";
 import { Section } from "@/components/common/Section";
 import { selectToday } from "@/store/device/deviceSlice";
 import { useAppSelector } from "@/store/hooks";
@@ -23,11 +23,11 @@ export function DraftEffect({ control, schema, editedId }: DraftEffectProps) {
 	const draft = v.safeParse(schema, values);
 	return (
 		<Section caption="Once Saved">
-			<AppText variant="title" aria-live="polite">
+			<LiveText variant="title">
 				{draft.success
 					? describeDraftEffect(draft.output, { entries, editedId, today, ifrAnswer })
 					: DASH}
-			</AppText>
+			</LiveText>
 		</Section>
 	);
 }

@@ -15,7 +15,7 @@ export function LastCheckNote() {
 			? "Weather hasn't been checked yet."
 			: `Weather last checked ${formatAge(checkedAt, now)}.`;
 	const backgroundText = isBackgroundRefreshAllowed
-		? "Your phone decides when Tiedown may check in the background, so no alert doesn't mean no change."
+		? "Your phone decides when Tiedown may check in the background, and may never if background refresh is off or it is saving power. No alert doesn't mean no change."
 		: "Background App Refresh is off, so alerts come only while Tiedown is open.";
 	return (
 		<AppText color="muted">{`Alerts cover your primary airport. ${checkText} ${backgroundText}`}</AppText>

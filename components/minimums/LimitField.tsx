@@ -45,7 +45,12 @@ export function LimitField({ name, label, control }: LimitFieldProps) {
 				onChangeText={field.onChange}
 				onBlur={field.onBlur}
 			/>
-			<View style={styles.sliderArea}>
+			{/* The native slider ignores aria-* props. Screen readers use the text field. */}
+			<View
+				accessibilityElementsHidden
+				importantForAccessibility="no-hide-descendants"
+				style={styles.sliderArea}
+			>
 				<View style={[styles.track, { backgroundColor: foreground }]} />
 				<Slider
 					tapToSeek

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { use, type ReactNode } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StorageNotice } from "@/components/storage/StorageNotice";
 import { SPACING } from "@/contexts/theme";
@@ -18,6 +18,8 @@ export function PageFrame({ children, ...headerProps }: PageFrameProps) {
 	const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 	return (
 		<KeyboardAvoidingView
+			// On iOS the scroll view insets itself, which also reveals the focused field.
+			enabled={Platform.OS === "android"}
 			behavior="padding"
 			style={[styles.fill, { backgroundColor: palette.background, paddingTop: insets.top }]}
 		>

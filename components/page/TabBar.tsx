@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { AppIcon, type IconName } from "@/components/common/AppIcon";
 import { Touchable } from "@/components/controls/Touchable";
 import { usePalette } from "@/contexts/ThemeContext";
@@ -24,7 +24,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 			{TABS.map(({ routeName, label, icon }) => (
 				<Touchable
 					key={routeName}
-					role="tab"
+					// "tab" maps to no iOS accessibility trait.
+					role={Platform.OS === "ios" ? "button" : "tab"}
 					aria-label={label}
 					aria-selected={routeName === selectedRouteName}
 					style={styles.tab}

@@ -35,6 +35,7 @@ export function usePageScroll(onRefresh?: () => Promise<unknown>) {
 		scrollEventThrottle: 16,
 		showsVerticalScrollIndicator: false,
 		keyboardShouldPersistTaps: "handled",
+		automaticallyAdjustKeyboardInsets: true,
 		contentContainerStyle: styles.content,
 		onLayout: (event: LayoutChangeEvent) => setViewportHeight(event.nativeEvent.layout.height),
 		onContentSizeChange: (_: number, height: number) => setContentHeight(height),

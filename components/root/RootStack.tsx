@@ -13,6 +13,8 @@ export function RootStack() {
 			screenOptions={{
 				headerShown: false,
 				animation: "none",
+				// From iOS 26 a rightward drag anywhere goes back, which competes with the sliders.
+				fullScreenGestureEnabled: false,
 				contentStyle: { backgroundColor: palette.background },
 			}}
 		>

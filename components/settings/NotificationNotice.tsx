@@ -23,13 +23,10 @@ export function NotificationNotice({ channel, isInUse }: NotificationNoticeProps
 	const hasFailed = useAppSelector((state) => state.device.failedChannels.includes(channel));
 	const message = `Notifications are off, so ${CHANNEL_NOUNS[channel]} can't reach you.`;
 
+	const openSettings = { label: "Open Settings", onPress: () => void device.openSystemSettings() };
+
 	if (permission === "denied") {
-		return (
-			<Notice
-				message={message}
-				action={{ label: "Open Settings", onPress: () => void device.openSystemSettings() }}
-			/>
-		);
+		return <Notice message={message} action={openSettings} />;
 	}
 	if (permission === "undetermined" && isInUse) {
 		return (
@@ -41,7 +38,8 @@ export function NotificationNotice({ channel, isInUse }: NotificationNoticeProps
 	}
 	return hasFailed ? (
 		<Notice
-			message={`This phone didn't accept your latest ${CHANNEL_NOUNS[channel]}. Tiedown tries again at each refresh.`}
+			message={`This phone didn't accept your latest ${CHANNEL_NOUNS[channel]}. Check that they are allowed in its settings.`}
+			action={openSettings}
 		/>
 	) : null;
 }

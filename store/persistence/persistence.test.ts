@@ -112,6 +112,7 @@ describe("when storage is full", () => {
 
 describe.each([
 	["a damaged header", "damaged", () => storage.rows.set("tiedown/log", '{"formatVersion":1,"sta')],
+	["a missing header", "damaged", () => storage.rows.delete("tiedown/log")],
 	["a damaged chunk", "damaged", () => storage.rows.set("tiedown/log/2", "[{")],
 	["an invalid entry", "damaged", () => storage.rows.set("tiedown/log/2", '[{"id":1}]')],
 	["a missing chunk", "damaged", () => storage.rows.delete("tiedown/log/2")],

@@ -45,7 +45,8 @@ export function createPersistence(
 			if (problem && label) unreadableSlices.push({ name, label, problem });
 		}
 		dispatch(slicesReplaced(loadedStates as Partial<RootState>));
-		for (const { name } of slices) savedStates.set(name, getState()[name]);
+		// A slice that was never stored counts as changed, so that its header exists before any chunk.
+		for (const { name, state } of results) savedStates.set(name, state);
 		dispatch(
 			storageChanged({
 				status: unreadableSlices.length > 0 ? "blocked" : "ready",

@@ -59,7 +59,10 @@ export function createSliceStorage(
 
 	async function readRows(): Promise<SliceReadResult> {
 		const headerText = await storage.getItem(headerKey);
-		if (headerText === null) return { state: null, problem: null };
+		if (headerText === null) {
+			const hasOrphanedChunks = list !== undefined && (await listChunkKeys()).length > 0;
+			return { state: null, problem: hasOrphanedChunks ? "damaged" : null };
+		}
 		const row = v.safeParse(versionRowSchema, headerText);
 		if (row.success && row.output.formatVersion > STORAGE_FORMAT_VERSION)
 			return { state: null, problem: "newerFormat" };
@@ -115,6 +118,7 @@ export function createSliceStorage(
 
 		async writeState(state: SliceState): Promise<void> {
 			if (!list) return writeHeader(state, []);
+			const headerState = { ...state, [list.field]: [] };
 			const previousKeys = await listChunkKeys();
 			const chunks = planChunks(
 				state[list.field] as unknown[],
@@ -124,7 +128,7 @@ export function createSliceStorage(
 			const chunkKeys = chunks.map((chunk) => chunk.key);
 			await writeChunks(chunks.filter((chunk) => !storedChunks.includes(chunk)));
 			// A rejected header write can still reach the disk later, so both sets of chunks stay until one succeeds.
-			await writeHeader({ ...state, [list.field]: [] }, chunkKeys);
+			await writeHeader(headerState, chunkKeys);
 			storedChunks = chunks;
 			await removeRows(previousKeys.filter((key) => !chunkKeys.includes(key)));
 		},

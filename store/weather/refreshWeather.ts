@@ -72,7 +72,8 @@ function refreshReports<Report extends { station: string }>(
 			const reports = reply.reports.filter((report) => report.station === station);
 			return mergeReports(storedWeather.get(station), station, reports, now);
 		});
-		dispatch(deviceChanged({ now }));
+		// Android can report a working network as unreachable.
+		dispatch(deviceChanged({ now, isOnline: true }));
 		dispatch(storeWeather(updates));
 		dispatch(
 			requestFinished({
