@@ -1,6 +1,13 @@
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { createContext, use, useEffect, useMemo, type PropsWithChildren } from "react";
+import {
+	createContext,
+	use,
+	useDeferredValue,
+	useEffect,
+	useMemo,
+	type PropsWithChildren,
+} from "react";
 import { PaperProvider } from "react-native-paper";
 import { useAppSelector } from "@/store/hooks";
 import { createPaperTheme } from "./paperTheme";
@@ -9,7 +16,7 @@ import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./theme";
 const PaletteContext = createContext(DARK_PALETTE);
 
 export function ThemeProvider({ children }: PropsWithChildren) {
-	const isDark = useAppSelector((state) => !state.settings.isInverted);
+	const isDark = useDeferredValue(useAppSelector((state) => !state.settings.isInverted));
 	const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
 	const paperTheme = useMemo(() => createPaperTheme(palette, isDark), [palette, isDark]);
 

@@ -1,3 +1,4 @@
-import { startBuildServer } from "./buildServer";
+import { createServer } from "node:http";
+import { serveWebBuild } from "./buildServer";
 
-startBuildServer(Number(process.env.PORT));
+createServer(serveWebBuild).listen(Number(process.env.PORT), "127.0.0.1");

@@ -1,11 +1,10 @@
-import { useCallback, useRef } from "react";
-import { shallowEqual } from "react-redux";
-import type { Airport, AirportDistance } from "@/aviation/airports/types";
+import { useCallback, useMemo, useRef } from "react";
+import type { Airport } from "@/aviation/airports/types";
 import { useRefreshWhileFocused } from "@/components/weather/useRefreshWhileFocused";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { locateDevice } from "@/store/nearby/locateDevice";
 import { findNearbyAirports } from "@/store/nearby/nearbyThunks";
-import { selectAirportStatus } from "@/store/weather/statusSelectors";
+import { selectWeatherByStation } from "@/store/weather/weatherSlice";
 import { useAsyncResult } from "@/utils/useAsyncResult";
 
 /** Lists the reporting airports around `center`, or around the device when `center` is null. */
@@ -24,13 +23,16 @@ export function useNearbyAirports(center: Airport | null) {
 	);
 	useRefreshWhileFocused(runLoad);
 
-	const candidates: AirportDistance[] = result.status === "loaded" ? result.value : [];
-	const reportingAirports = useAppSelector(
-		(state) =>
-			candidates.filter(
-				({ airport }) => selectAirportStatus(state, airport).reportState !== "noReport",
-			),
-		shallowEqual,
+	const candidates = result.status === "loaded" ? result.value : null;
+	const weatherByStation = useAppSelector(selectWeatherByStation);
+	// The service also lists stations that have stopped reporting.
+	const reportingAirports = useMemo(
+		() =>
+			(candidates ?? []).filter(({ airport }) => {
+				const weather = weatherByStation.get(airport.station ?? "");
+				return !weather?.metarCheckedAt || weather.metars.length > 0;
+			}),
+		[candidates, weatherByStation],
 	);
 
 	const retryLoad = () => {

@@ -27,22 +27,23 @@ export function ListPage<Item>({
 	...headerProps
 }: ListPageProps<Item>) {
 	const { scrollProps, scrollTrack } = usePageScroll(onRefresh);
-	const deferredItems = useDeferredValue(items, []);
+	const deferredList = useDeferredValue(
+		<AnimatedList
+			{...scrollProps}
+			data={items}
+			initialNumToRender={7}
+			maxToRenderPerBatch={2}
+			windowSize={5}
+			keyExtractor={getKey}
+			renderItem={({ item, index }) => <View style={styles.block}>{renderItem(item, index)}</View>}
+			ListHeaderComponent={<Column gap="section">{children}</Column>}
+			ListFooterComponent={footer}
+		/>,
+		null,
+	);
 	return (
 		<PageFrame {...headerProps}>
-			<AnimatedList
-				{...scrollProps}
-				data={deferredItems}
-				initialNumToRender={7}
-				maxToRenderPerBatch={4}
-				windowSize={5}
-				keyExtractor={getKey}
-				renderItem={({ item, index }) => (
-					<View style={styles.block}>{renderItem(item, index)}</View>
-				)}
-				ListHeaderComponent={<Column gap="section">{children}</Column>}
-				ListFooterComponent={footer}
-			/>
+			{deferredList}
 			{scrollTrack}
 		</PageFrame>
 	);

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useDeferredValue } from "react";
 import { formatShortName } from "@/aviation/airports/airportText";
 import type { Airport } from "@/aviation/airports/types";
 import { formatMinimumsHeadline } from "@/aviation/minimums/statusText";
@@ -15,7 +15,7 @@ import { MinimumsMark } from "@/components/minimums/MinimumsMark";
 import { joinDetails } from "@/utils/text";
 import { formatAge } from "@/utils/timeText";
 import { CategoryText } from "./CategoryText";
-import { useAirportView } from "./useAirportView";
+import { useAirportView, type AirportView } from "./useAirportView";
 import { useMissingReportText } from "./useMissingReportText";
 
 interface MetarCardProps {
@@ -24,12 +24,14 @@ interface MetarCardProps {
 	distanceText?: string;
 }
 
-export const MetarCard = memo(function MetarCard({
+const CardContent = memo(function CardContent({
 	airport,
 	isPrimary,
 	distanceText,
-}: MetarCardProps) {
-	const { status, now, options } = useAirportView(airport);
+	status,
+	now,
+	options,
+}: MetarCardProps & AirportView) {
 	const { metar, minimumsCheck } = status;
 	const missingReportText = useMissingReportText(status);
 	const isStale = status.reportState === "stale";
@@ -72,4 +74,10 @@ export const MetarCard = memo(function MetarCard({
 			</DetailText>
 		</FlatCard>
 	);
+});
+
+export const MetarCard = memo(function MetarCard(props: MetarCardProps) {
+	// One refresh or tick updates every mounted card, which must not happen in a single task.
+	const view = useDeferredValue(useAirportView(props.airport));
+	return <CardContent {...props} {...view} airport={view.status.airport} />;
 });

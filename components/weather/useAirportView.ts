@@ -21,9 +21,8 @@ export function useAirportView(airport: Airport): AirportView {
 	const weather = useAppSelector((state) => selectAirportWeather(state, airport));
 	const minimums = useAppSelector((state) => state.minimums.limits);
 	const options = useAppSelector((state) => selectDisplayOptions(state, airport), shallowEqual);
-	const status = useMemo(
-		() => getAirportStatus({ airport, weather, minimums, now }),
-		[airport, weather, minimums, now],
+	return useMemo(
+		() => ({ status: getAirportStatus({ airport, weather, minimums, now }), now, options }),
+		[airport, weather, minimums, now, options],
 	);
-	return { status, now, options };
 }

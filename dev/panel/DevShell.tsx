@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { AppRoot } from "@/components/root/AppRoot";
 import { useObservable } from "@/dev/observable";
 import type { SimulatedWatch } from "@/dev/watch/simulatedWatch";
@@ -14,9 +15,13 @@ interface DevShellProps extends PanelProps {
 	watch: SimulatedWatch;
 }
 
+/** Matches the media query in shell.css. */
+const MAX_FOLDED_WIDTH = 800;
+
 function DevTools({ watch, ...panelProps }: DevShellProps) {
 	const { scenario } = useObservable(panelProps.environment);
 	const [isOpen, setIsOpen] = useState(false);
+	const isWide = useWindowDimensions().width > MAX_FOLDED_WIDTH;
 	return (
 		<aside className={isOpen ? "dev-tools open" : "dev-tools"} aria-label="Dev tools">
 			<header>
@@ -24,12 +29,14 @@ function DevTools({ watch, ...panelProps }: DevShellProps) {
 				<button onClick={() => setIsOpen(!isOpen)}>{isOpen ? "Close panel" : "Dev panel"}</button>
 			</header>
 			<div className="dev-panels">
-				<div className="dev-controls">
-					<WeatherControls {...panelProps} />
-					<DeviceControls {...panelProps} />
-					<DataControls {...panelProps} />
-					<NotificationList {...panelProps} />
-				</div>
+				{(isOpen || isWide) && (
+					<div className="dev-controls">
+						<WeatherControls {...panelProps} />
+						<DeviceControls {...panelProps} />
+						<DataControls {...panelProps} />
+						<NotificationList {...panelProps} />
+					</div>
+				)}
 				<WatchPanel watch={watch} />
 			</div>
 		</aside>

@@ -1,6 +1,9 @@
+import { UTCDateMini } from "@date-fns/utc/date/mini";
+import { format } from "date-fns/format";
 import { useObservable } from "@/dev/observable";
 import { LOCATION_MODES, type Environment } from "@/dev/standIns/environment";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
+import { getTimeZone } from "@/utils/intlTimeZone";
+import { DAY_MS, HOUR_MS, MINUTE_MS, toWallClock } from "@/utils/time";
 import type { PanelProps } from "./panelProps";
 import { Select } from "./Select";
 
@@ -19,12 +22,11 @@ const TIME_ZONE_IDS = [
 	"Pacific/Auckland",
 ];
 
-export function formatPanelTime(timestamp: number, timeZone: string): string {
-	return new Date(timestamp).toLocaleString("en-GB", {
-		timeZone,
-		dateStyle: "medium",
-		timeStyle: "short",
-	});
+export function formatPanelTime(timestamp: number, timeZoneId: string): string {
+	return format(
+		new UTCDateMini(toWallClock(timestamp, getTimeZone(timeZoneId))),
+		"d MMM yyyy, HH:mm",
+	);
 }
 
 export function DeviceControls({ runtime, environment }: PanelProps) {

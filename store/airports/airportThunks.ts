@@ -1,13 +1,18 @@
-import type { AirportTable } from "@/aviation/airports/types";
+import type { Airport, AirportTable } from "@/aviation/airports/types";
+import { createTimeSlicer } from "@/utils/async";
 import { airportRecordsUpdated, selectFavorites } from "../favorites/favoritesSlice";
 import type { AppThunk } from "../types";
 
-/** A favorite that the table no longer lists keeps its stored record. */
-function updateFavoriteRecords(table: AirportTable): AppThunk {
-	return (dispatch, getState) => {
-		const airports = selectFavorites(getState()).map(
-			(airport) => table.findByIdent(airport.ident) ?? airport,
-		);
+function updateFavoriteRecords(table: AirportTable): AppThunk<Promise<void>> {
+	return async (dispatch, getState) => {
+		const favorites = selectFavorites(getState());
+		const reportProgress = createTimeSlicer();
+		const airports: Airport[] = [];
+		for (const [index, { ident }] of favorites.entries()) {
+			const airport = table.findByIdent(ident);
+			if (airport) airports.push(airport);
+			await reportProgress(index / favorites.length);
+		}
 		dispatch(airportRecordsUpdated({ airports, version: table.version }));
 	};
 }
@@ -16,7 +21,7 @@ export function loadAirportTable(): AppThunk<Promise<AirportTable>> {
 	return async (dispatch, getState, { airportTableCache }) => {
 		const table = await airportTableCache.getTable();
 		if (table.version !== getState().favorites.airportDataVersion)
-			dispatch(updateFavoriteRecords(table));
+			await dispatch(updateFavoriteRecords(table));
 		return table;
 	};
 }
@@ -26,7 +31,7 @@ export function rebuildAirportTable(
 ): AppThunk<Promise<AirportTable>> {
 	return async (dispatch, _getState, { airportTableCache }) => {
 		const table = await airportTableCache.reloadTable(onProgress);
-		dispatch(updateFavoriteRecords(table));
+		await dispatch(updateFavoriteRecords(table));
 		return table;
 	};
 }

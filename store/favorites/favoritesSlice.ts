@@ -59,7 +59,11 @@ export const favoritesSlice = createSlice({
 			state,
 			{ payload }: PayloadAction<{ airports: Airport[]; version: string }>,
 		) {
-			state.airports = payload.airports;
+			// A favorite that the table no longer lists keeps its stored record.
+			const recordsByIdent = new Map(payload.airports.map((airport) => [airport.ident, airport]));
+			state.airports = state.airports.map(
+				(airport) => recordsByIdent.get(airport.ident) ?? airport,
+			);
 			state.airportDataVersion = payload.version;
 		},
 	},
