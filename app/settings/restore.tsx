@@ -11,6 +11,7 @@ import { useTransferTask } from "@/components/transfer/useTransferTask";
 import { useShowToast } from "@/contexts/ToastContext";
 import { useAppDispatch } from "@/store/hooks";
 import { previewRestore, restoreBackup, type RestorePreview } from "@/store/transfer/restoreThunks";
+import { yieldToEventLoop } from "@/utils/async";
 
 const TITLE = "Restore a Backup";
 
@@ -34,8 +35,10 @@ export default function RestoreScreen() {
 	async function confirmRestore({ backup }: RestorePreview): Promise<void> {
 		const isSaved = await runSave("Restoring", () => dispatch(restoreBackup(backup)));
 		if (!isSaved) return;
-		showToast({ message: "Backup restored" });
+		setPreview(null);
 		returnToTab("/");
+		await yieldToEventLoop();
+		showToast({ message: "Backup restored" });
 	}
 
 	if (progress) return <ProgressPage title={TITLE} progress={progress} onCancel={cancelTask} />;

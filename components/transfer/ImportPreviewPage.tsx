@@ -1,9 +1,8 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import type { IfrAnswer } from "@/aviation/currency/ifrQuestion";
 import type { ImportPlan } from "@/aviation/logbook";
 import { AppText } from "@/components/common/AppText";
-import { Column } from "@/components/common/Column";
 import { DetailText } from "@/components/common/DetailText";
 import { InlineError } from "@/components/common/InlineError";
 import { Notice } from "@/components/common/Notice";
@@ -14,6 +13,7 @@ import type { ImportPreview } from "@/store/transfer/importThunks";
 import { formatCount, formatInteger, joinDetails } from "@/utils/text";
 import { CurrencyComparison } from "./CurrencyComparison";
 import { ImportFindings } from "./ImportFindings";
+import { ImportInputs } from "./ImportInputs";
 import type { AnswerText } from "./importSteps";
 import { listRowNotices } from "./rowNotices";
 import { useStepBack } from "./useStepBack";
@@ -46,7 +46,12 @@ export function ImportPreviewPage({
 	onCancel,
 }: ImportPreviewPageProps) {
 	const backAction = useStepBack(onBack);
-	const notices = useMemo(() => listRowNotices(plan), [plan]);
+	// What starts off screen is left to a second, interruptible render.
+	const isFullyRendered = useDeferredValue(true, false);
+	const notices = useMemo(
+		() => (isFullyRendered ? listRowNotices(plan) : []),
+		[isFullyRendered, plan],
+	);
 	const newCount = plan.newEntries.length;
 	return (
 		<ListPage
@@ -84,20 +89,7 @@ export function ImportPreviewPage({
 					onPress={onSave}
 				/>
 			)}
-			{answers.length > 0 && (
-				<Section caption="Your Answers">
-					<Column gap="small">
-						{answers.map(({ question, answer }, index) => (
-							<AppText key={index} color="muted">
-								{question} <AppText>{answer}</AppText>
-							</AppText>
-						))}
-					</Column>
-				</Section>
-			)}
-			<Section caption="Columns Read">
-				<AppText color="muted">{plan.columnNames.join(", ")}</AppText>
-			</Section>
+			{isFullyRendered && <ImportInputs answers={answers} columnNames={plan.columnNames} />}
 			{notices.length > 0 && <AppText role="heading">Rows Not Counted in Full</AppText>}
 		</ListPage>
 	);

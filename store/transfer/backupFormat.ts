@@ -85,6 +85,8 @@ export async function serializeBackup(
 /** Rejects with a TransferError unless the whole of `text` is a valid backup. */
 export async function parseBackup(text: string, onProgress?: ProgressCallback): Promise<Backup> {
 	if (!SIGNATURE_PATTERN.test(text)) throw new TransferError(NOT_A_BACKUP_MESSAGE);
+	// JSON.parse cannot be sliced, so it starts a slice of its own.
+	await onProgress?.(0);
 	const json = parsePart(versionSchema, text);
 	if (json.version > BACKUP_FORMAT_VERSION) throw new TransferError(NEWER_VERSION_MESSAGE);
 

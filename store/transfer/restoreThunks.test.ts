@@ -9,6 +9,7 @@ import {
 	NIGHT_LOGBOOK,
 	restoreText,
 } from "@/test/support/transferFixtures";
+import { formatRows } from "@/test/support/watchFixtures";
 import { EXCEEDED_GROUPS } from "@/test/support/weatherFixtures";
 import { entrySaved } from "../log/logSlice";
 import { minimumsSaved } from "../minimums/minimumsSlice";
@@ -65,6 +66,19 @@ test("a restore asks for notification permission and schedules the reminders", a
 	const target = await launchPhone([], { notificationPermission: "undetermined" });
 	await restoreText(target, await createBackupText(source));
 	expect(target.listPending("currency")).toHaveLength(4);
+});
+
+test.each([
+	["an import", (phone) => importText(phone, NIGHT_LOGBOOK)],
+	["a restore", (phone) => restoreText(phone, BACKUP_V1)],
+])("the watch follows %s", async (_, changeLog) => {
+	const phone = await launchPhone(["KBJC"]);
+	phone.watch.linkState.updateState({ isPaired: true });
+	await phone.launch();
+	await changeLog(phone);
+	await phone.watch.refresh();
+	const rows = phone.watch.display.getState().pages.flatMap((page) => formatRows(page.rows));
+	expect(rows.join("\n")).toContain("80 days");
 });
 
 test("restoring stricter minimums sends no alert", async () => {
