@@ -1,16 +1,18 @@
 import { YES_NO_CHOICES } from "@/components/currency/IfrQuestionPrompt";
+import { ChooseFilePage } from "@/components/transfer/ChooseFilePage";
 import { ImportPreviewPage } from "@/components/transfer/ImportPreviewPage";
 import { ImportSavedPage } from "@/components/transfer/ImportSavedPage";
-import { ImportStartPage } from "@/components/transfer/ImportStartPage";
+import { LastImportSection } from "@/components/transfer/LastImportSection";
 import { ProgressPage } from "@/components/transfer/ProgressPage";
 import { QuestionPage } from "@/components/transfer/QuestionPage";
 import { useLogbookImport } from "@/components/transfer/useLogbookImport";
 
+const TITLE = "Import a Logbook";
+
 export default function ImportScreen() {
 	const { task, step, answers, ...actions } = useLogbookImport();
 	const { progress, errorMessage, cancelTask } = task;
-	if (progress)
-		return <ProgressPage title="Import a Logbook" progress={progress} onCancel={cancelTask} />;
+	if (progress) return <ProgressPage title={TITLE} progress={progress} onCancel={cancelTask} />;
 
 	const stepProps = {
 		errorMessage,
@@ -20,11 +22,16 @@ export default function ImportScreen() {
 	switch (step?.type) {
 		case undefined:
 			return (
-				<ImportStartPage
+				<ChooseFilePage
+					title={TITLE}
+					introduction="Export a CSV or tab-separated file from ForeFlight, MyFlightbook, LogTen or your own spreadsheet, then choose it here."
+					actionLabel="Choose a File"
+					actionDetail="You see a preview before anything is saved. The file stays on this phone."
 					errorMessage={errorMessage}
-					onChooseFile={actions.chooseFile}
-					onUndo={actions.undoImport}
-				/>
+					onChoose={actions.chooseFile}
+				>
+					<LastImportSection onUndo={actions.undoImport} />
+				</ChooseFilePage>
 			);
 		case "question":
 			return (

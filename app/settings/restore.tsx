@@ -1,9 +1,5 @@
 import { useState } from "react";
-import { AppText } from "@/components/common/AppText";
-import { Column } from "@/components/common/Column";
-import { InlineError } from "@/components/common/InlineError";
-import { TextButton } from "@/components/controls/TextButton";
-import { Page } from "@/components/page/Page";
+import { ChooseFilePage } from "@/components/transfer/ChooseFilePage";
 import { ProgressPage } from "@/components/transfer/ProgressPage";
 import { RestorePreviewPage } from "@/components/transfer/RestorePreviewPage";
 import { returnToTab } from "@/components/transfer/returnToTab";
@@ -53,18 +49,13 @@ export default function RestoreScreen() {
 		);
 	}
 	return (
-		<Page title={TITLE}>
-			<AppText variant="title">
-				A backup made by Tiedown replaces the log, favorites, minimums and settings on this phone.
-			</AppText>
-			<Column gap="small">
-				<TextButton
-					label="Choose a Backup"
-					detail="You see what it holds before anything changes."
-					onPress={chooseBackup}
-				/>
-				<InlineError message={errorMessage} />
-			</Column>
-		</Page>
+		<ChooseFilePage
+			title={TITLE}
+			introduction="A backup made by Tiedown replaces the log, favorites, minimums and settings on this phone."
+			actionLabel="Choose a Backup"
+			actionDetail="You see what it holds before anything changes."
+			errorMessage={errorMessage}
+			onChoose={chooseBackup}
+		/>
 	);
 }

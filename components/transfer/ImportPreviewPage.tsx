@@ -46,7 +46,7 @@ export function ImportPreviewPage({
 	onCancel,
 }: ImportPreviewPageProps) {
 	const backAction = useStepBack(onBack);
-	// What starts off screen is left to a second, interruptible render.
+	// Everything below the headline is left to a second, interruptible render.
 	const isFullyRendered = useDeferredValue(true, false);
 	const notices = useMemo(
 		() => (isFullyRendered ? listRowNotices(plan) : []),
@@ -80,16 +80,20 @@ export function ImportPreviewPage({
 					<AppText color="muted">Not saved yet. Check this, then import below.</AppText>
 				)}
 			</Section>
-			<ImportFindings plan={plan} />
-			<CurrencyComparison mergedSummary={mergedSummary} ifrAnswer={ifrAnswer} />
-			{newCount > 0 && (
-				<TextButton
-					label={`Import ${formatCount(newCount, "Entry", "Entries")}`}
-					detail="You can undo it at any time."
-					onPress={onSave}
-				/>
+			{isFullyRendered && (
+				<>
+					<ImportFindings plan={plan} />
+					<CurrencyComparison mergedSummary={mergedSummary} ifrAnswer={ifrAnswer} />
+					{newCount > 0 && (
+						<TextButton
+							label={`Import ${formatCount(newCount, "Entry", "Entries")}`}
+							detail="You can undo it at any time."
+							onPress={onSave}
+						/>
+					)}
+					<ImportInputs answers={answers} columnNames={plan.columnNames} />
+				</>
 			)}
-			{isFullyRendered && <ImportInputs answers={answers} columnNames={plan.columnNames} />}
 			{notices.length > 0 && <AppText role="heading">Rows Not Counted in Full</AppText>}
 		</ListPage>
 	);

@@ -56,7 +56,9 @@ test.each([
 	await findText("Were you instrument current, or in grace, in November 2026?");
 	await pressText(answer);
 	expect(
-		screen.getByLabelText(`Instrument. Currency Now: Not current. After Import: ${expected}`),
+		await screen.findByLabelText(
+			`Instrument. Currency Now: Not current. After Import: ${expected}`,
+		),
 	).toBeOnTheScreen();
 });
 
