@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import { registerRootComponent } from "expo";
+import { enableScreens } from "react-native-screens";
 import { createRuntime } from "@/store/runtime";
 import { SECOND_MS } from "@/utils/time";
 import {
@@ -13,6 +14,9 @@ import { DevShell } from "./panel/DevShell";
 import { DEFAULT_ENVIRONMENT } from "./standIns/environment";
 import { createSimulatedServices } from "./standIns/simulatedServices";
 import { createSimulatedWatch } from "./watch/simulatedWatch";
+
+// Detaches inactive tabs, as is the default on a phone.
+enableScreens();
 
 const environment = createStoredObservable("dev/environment", DEFAULT_ENVIRONMENT);
 const services = createSimulatedServices({
@@ -29,6 +33,7 @@ const runtime = createRuntime({
 	watchLink: watch.link,
 });
 
+watch.start();
 // The simulated clock ticks whenever its offset is written.
 setInterval(
 	() => environment.updateState({ clockOffsetMs: environment.getState().clockOffsetMs }),

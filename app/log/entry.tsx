@@ -34,9 +34,7 @@ export default function EntryScreen() {
 				onPress={() => router.push({ pathname: "/log/type", params: { ...params, type } })}
 			/>
 			<EntryFields control={control} type={type} />
-			{!formState.isSubmitting && (
-				<DraftEffect control={control} schema={schema} editedId={params.id} />
-			)}
+			<DraftEffect control={control} schema={schema} editedId={params.id} />
 			{editedEntry && <TextButton label="Delete Entry" onPress={() => deleteEntry(editedEntry)} />}
 		</FormPage>
 	);

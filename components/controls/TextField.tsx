@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 import { AppText, MAX_FONT_SCALE } from "@/components/common/AppText";
@@ -11,14 +11,16 @@ interface TextFieldProps extends Omit<TextInputProps, "label" | "error" | "ref">
 	/** Omits the underline, for a field that sits on a slider. */
 	isBorderless?: boolean;
 	errorMessage?: string;
-	/** Shown at the end of the line: a unit or a button. */
+	unit?: string;
+	/** A button at the end of the line. */
 	accessory?: ReactNode;
 }
 
-export function TextField({
+export const TextField = memo(function TextField({
 	label,
 	isBorderless,
 	errorMessage,
+	unit,
 	accessory,
 	...inputProps
 }: TextFieldProps) {
@@ -45,12 +47,17 @@ export function TextField({
 					contentStyle={styles.content}
 					{...inputProps}
 				/>
+				{unit !== undefined && (
+					<AppText variant="row" color="muted">
+						{unit}
+					</AppText>
+				)}
 				{accessory}
 			</View>
 			<InlineError message={errorMessage} />
 		</View>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	line: { flexDirection: "row", alignItems: "center", gap: SPACING.small },

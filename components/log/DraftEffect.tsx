@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import * as v from "valibot";
 import { describeDraftEffect } from "@/aviation/currency/draftEffect";
@@ -5,7 +6,7 @@ import type { createEntryFormSchema } from "@/aviation/currency/entryForm";
 import { LiveText } from "@/components/common/LiveText";
 import { Section } from "@/components/common/Section";
 import { selectToday } from "@/store/device/deviceSlice";
-import { useAppSelector } from "@/store/hooks";
+import { useAppSelector, useAppStore } from "@/store/hooks";
 import { DASH } from "@/utils/text";
 import type { EntryFormControl } from "./useEntryForm";
 
@@ -17,7 +18,9 @@ interface DraftEffectProps {
 
 export function DraftEffect({ control, schema, editedId }: DraftEffectProps) {
 	const today = useAppSelector(selectToday);
-	const { entries, ifrAnswer } = useAppSelector((state) => state.log);
+	const store = useAppStore();
+	// Read once, so that the draft is not counted twice after it has been saved.
+	const [{ entries, ifrAnswer }] = useState(() => store.getState().log);
 	// The note is left out, so that typing it does not rescan the log.
 	const values = useWatch({ control, compute: (formValues) => ({ ...formValues, note: "" }) });
 	const draft = v.safeParse(schema, values);

@@ -13,6 +13,7 @@ import { selectToday } from "@/store/device/deviceSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { entrySaved } from "@/store/log/logSlice";
 import { requestNotificationPermission } from "@/store/notifications/notifierThunks";
+import { yieldToEventLoop } from "@/utils/async";
 
 export type EntryFormControl = Control<EntryFormValues, unknown, LogEntryDraft>;
 
@@ -36,7 +37,8 @@ export function useEntryForm(type: LogEntryType, editedEntry: LogEntry | undefin
 			reset({ ...getDefaultFormValues(type, date), note }, { keepDefaultValues: true });
 	}, [type, getValues, reset]);
 
-	const saveEntry = handleSubmit((draft) => {
+	const saveEntry = handleSubmit(async (draft) => {
+		await yieldToEventLoop();
 		dispatch(entrySaved({ id: newEntryId, createdAt: clock.getTime(), ...editedEntry, ...draft }));
 		void dispatch(requestNotificationPermission());
 	});

@@ -6,6 +6,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { minimumsSaved } from "@/store/minimums/minimumsSlice";
 import { requestNotificationPermission } from "@/store/notifications/notifierThunks";
+import { yieldToEventLoop } from "@/utils/async";
 
 const formSchema = v.object({ ...minimumsFormSchema.entries, areAlertsOn: v.boolean() });
 
@@ -28,7 +29,8 @@ export function useMinimumsForm() {
 		},
 	});
 
-	const saveMinimums = handleSubmit(({ areAlertsOn, ...limits }) => {
+	const saveMinimums = handleSubmit(async ({ areAlertsOn, ...limits }) => {
+		await yieldToEventLoop();
 		dispatch(minimumsSaved({ limits, areAlertsOn, savedAt: clock.getTime() }));
 		if (areAlertsOn) void dispatch(requestNotificationPermission());
 	});

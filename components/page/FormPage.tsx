@@ -28,7 +28,9 @@ export function FormPage({ title, formState, children, onSave }: FormPageProps) 
 	useEffect(() => {
 		if (!isSubmitSuccessful) return;
 		playSaveHaptic();
-		navigateBack();
+		// Saving and navigating are each long enough to need a task of their own.
+		const timer = setTimeout(navigateBack);
+		return () => clearTimeout(timer);
 	}, [isSubmitSuccessful]);
 
 	return (

@@ -33,7 +33,7 @@ export function ListPage<Item>({
 			data={items}
 			initialNumToRender={7}
 			maxToRenderPerBatch={2}
-			windowSize={5}
+			windowSize={3}
 			keyExtractor={getKey}
 			renderItem={({ item, index }) => <View style={styles.block}>{renderItem(item, index)}</View>}
 			ListHeaderComponent={<Column gap="section">{children}</Column>}

@@ -11,7 +11,7 @@ export interface PageHeaderProps {
 	rightAction?: IconButtonProps | null;
 }
 
-const BACK_ACTION: IconButtonProps = {
+export const BACK_ACTION: IconButtonProps = {
 	icon: "arrow-back-ios-new",
 	label: "Back",
 	onPress: navigateBack,

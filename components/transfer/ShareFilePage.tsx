@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from "react";
 import type { ProgressCallback } from "@/aviation/logbook";
-import { AppText } from "@/components/common/AppText";
+import { LiveText } from "@/components/common/LiveText";
 import { Column } from "@/components/common/Column";
 import { InlineError } from "@/components/common/InlineError";
 import { TextButton } from "@/components/controls/TextButton";
@@ -57,7 +57,7 @@ export function ShareFilePage({
 				<InlineError message={task.errorMessage} />
 				{/* The share sheet does not report whether it saved the file or was dismissed. */}
 				{sharedFileName && (
-					<AppText aria-live="polite">{`Check that ${sharedFileName} arrived where you sent it.`}</AppText>
+					<LiveText>{`Check that ${sharedFileName} arrived where you sent it.`}</LiveText>
 				)}
 			</Column>
 		</Page>

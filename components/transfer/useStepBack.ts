@@ -2,6 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { BackHandler, Platform } from "react-native";
 import type { IconButtonProps } from "@/components/controls/IconButton";
+import { BACK_ACTION } from "@/components/page/PageHeader";
 
 /** Sends Android's back button to `onBack`, and returns a header button that does the same. */
 export function useStepBack(onBack: () => void): IconButtonProps {
@@ -15,5 +16,5 @@ export function useStepBack(onBack: () => void): IconButtonProps {
 			return () => subscription.remove();
 		}, [onBack]),
 	);
-	return { icon: "arrow-back-ios-new", label: "Back", onPress: onBack };
+	return { ...BACK_ACTION, onPress: onBack };
 }

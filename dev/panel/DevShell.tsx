@@ -23,22 +23,22 @@ function DevTools({ watch, ...panelProps }: DevShellProps) {
 	const [isOpen, setIsOpen] = useState(false);
 	const isWide = useWindowDimensions().width > MAX_FOLDED_WIDTH;
 	return (
-		<aside className={isOpen ? "dev-tools open" : "dev-tools"} aria-label="Dev tools">
+		<aside className="dev-tools" aria-label="Dev tools">
 			<header>
 				<strong>{scenario === "Live" ? "Live weather" : "Sample weather"}. Not for flight.</strong>
 				<button onClick={() => setIsOpen(!isOpen)}>{isOpen ? "Close panel" : "Dev panel"}</button>
 			</header>
-			<div className="dev-panels">
-				{(isOpen || isWide) && (
+			{(isOpen || isWide) && (
+				<div className="dev-panels">
 					<div className="dev-controls">
 						<WeatherControls {...panelProps} />
 						<DeviceControls {...panelProps} />
 						<DataControls {...panelProps} />
 						<NotificationList {...panelProps} />
 					</div>
-				)}
-				<WatchPanel watch={watch} />
-			</div>
+					<WatchPanel watch={watch} />
+				</div>
+			)}
 		</aside>
 	);
 }

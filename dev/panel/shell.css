@@ -94,17 +94,12 @@
 	}
 	.dev-tools {
 		flex: none;
+		max-height: 60%;
 		padding: 2px 8px;
 		font-size: 12px;
 	}
 	.dev-tools header button {
 		display: block;
 		font-size: 12px;
-	}
-	.dev-tools.open {
-		max-height: 60%;
-	}
-	.dev-tools:not(.open) .dev-panels {
-		display: none;
 	}
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useObservable } from "@/dev/observable";
 import type { SimulatedWatch } from "./simulatedWatch";
 import { WatchFaces } from "./WatchFaces";
@@ -46,7 +46,6 @@ function WatchAlerts({ watch }: { watch: SimulatedWatch }) {
 export function WatchPanel({ watch }: { watch: SimulatedWatch }) {
 	const linkState = useObservable(watch.linkState);
 	const [isTinted, setIsTinted] = useState(false);
-	useEffect(() => watch.start(), [watch]);
 
 	return (
 		<section className="watch-panel" aria-label="Watch">

@@ -2,6 +2,7 @@ import { planBriefings, recordBriefings } from "@/aviation/briefing/plan";
 import type { ScheduledNotification } from "@/aviation/notification";
 import type { Timestamp } from "@/utils/time";
 import { selectPrimaryAirport } from "../favorites/favoritesSlice";
+import { yieldToEventLoop } from "@/utils/async";
 import type { StoreListener } from "../listeners";
 import { selectHasUnreadableData } from "../persistence/storageSlice";
 import { selectDisplayOptions } from "../settings/displaySelectors";
@@ -36,6 +37,8 @@ export const briefingListener: StoreListener = {
 		selectCanNotify(state),
 	],
 	async effect(dispatch, getState, { services }) {
+		// Planning is too long to share a task with the tap that caused it.
+		await yieldToEventLoop();
 		const state = getState();
 		if (selectHasUnreadableData(state)) return;
 		const now = services.clock.getTime();

@@ -1,5 +1,6 @@
 import { planReminders } from "@/aviation/currency/reminders";
 import { selectDeviceTimeZone } from "../device/deviceSlice";
+import { yieldToEventLoop } from "@/utils/async";
 import type { StoreListener } from "../listeners";
 import { selectLogSummary } from "../log/currencySelectors";
 import { selectHasUnreadableData } from "../persistence/storageSlice";
@@ -13,6 +14,8 @@ export const reminderListener: StoreListener = {
 		selectCanNotify(state),
 	],
 	async effect(dispatch, getState, { services }) {
+		// Planning is too long to share a task with the tap that caused it.
+		await yieldToEventLoop();
 		const state = getState();
 		if (selectHasUnreadableData(state)) return;
 		const planned = planReminders({
