@@ -3,7 +3,7 @@ import * as v from "valibot";
 import type { KeyValueStorage } from "@/services/storage";
 import { splitIntoChunks } from "@/utils/arrays";
 
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export type SliceState = Record<string, unknown>;
 
