@@ -3,10 +3,10 @@ const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 const TEST_FILES = ["test/**", "**/*.test.{ts,tsx}"];
-const TOOLING_FILES = ["dev/**", "bench/**", "scripts/**", "plugins/**", "**/*.config.{js,ts}"];
+const TOOLING_FILES = ["dev/**", "scripts/**", "plugins/**", "**/*.config.{js,ts}"];
 
 const toolingImports = {
-	regex: "^(@|\\.{1,2}(/\\.\\.)*)/(dev|test|bench|scripts)/",
+	regex: "^(@|\\.{1,2}(/\\.\\.)*)/(dev|test|scripts)/",
 	message: "App source must not import tooling. The dev entry point injects stand-ins.",
 };
 const phoneOnlyImports = {

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import * as v from "valibot";
-import { generateMetarRecord, generateTafRecord } from "@/bench/weatherReports";
+import { generateMetarRecord, generateTafRecord } from "@/dev/bench/weatherReports";
 import { createRandom } from "@/dev/random";
 import { createDisplayOptions } from "@/test/support/displayOptions";
 import { createAirport, createStationWeather, NOW, STATION } from "@/test/support/weatherFixtures";

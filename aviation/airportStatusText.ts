@@ -17,7 +17,7 @@ export function formatMissingForecast({ isTafChecked }: AirportStatus): string {
 }
 
 /** Returns "1 hour 35 minutes ago". */
-export function speakAge(timestamp: Timestamp, now: Timestamp): string {
+function speakAge(timestamp: Timestamp, now: Timestamp): string {
 	return formatAge(timestamp, now).replace(
 		/(\d+) (h|min)\b/g,
 		(_match, count: string, unit: string) =>

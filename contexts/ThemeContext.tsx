@@ -11,7 +11,7 @@ import {
 import { PaperProvider } from "react-native-paper";
 import { useAppSelector } from "@/store/hooks";
 import { createPaperTheme } from "./paperTheme";
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./theme";
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "@/utils/palette";
 
 const PaletteContext = createContext(DARK_PALETTE);
 

@@ -1,4 +1,4 @@
-import { createContext, use, useState, type PropsWithChildren } from "react";
+import { createContext, use, useCallback, useState, type PropsWithChildren } from "react";
 import { Toast, type ToastContent } from "@/components/common/Toast";
 
 type ShowToast = (content: ToastContent) => void;
@@ -6,11 +6,16 @@ type ShowToast = (content: ToastContent) => void;
 const ToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: PropsWithChildren) {
-	const [content, setContent] = useState<ToastContent | null>(null);
+	const [toast, setToast] = useState<{ id: number; content: ToastContent } | null>(null);
+	// A new id remounts the toast, which restarts its timer.
+	const showToast = useCallback<ShowToast>(
+		(content) => setToast((previous) => ({ id: (previous?.id ?? 0) + 1, content })),
+		[],
+	);
 	return (
-		<ToastContext value={setContent}>
+		<ToastContext value={showToast}>
 			{children}
-			{content && <Toast key={content.message} {...content} onDismiss={() => setContent(null)} />}
+			{toast && <Toast key={toast.id} {...toast.content} onDismiss={() => setToast(null)} />}
 		</ToastContext>
 	);
 }

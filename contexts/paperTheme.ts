@@ -1,5 +1,6 @@
 import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
-import { FONT_FAMILY, type Palette } from "./theme";
+import { FONT_FAMILY } from "./theme";
+import type { Palette } from "@/utils/palette";
 
 /** Flattens Material 3 to the app's palette: square corners and no elevation tint. */
 export function createPaperTheme(

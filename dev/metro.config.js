@@ -8,7 +8,7 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, "..")];
 config.resolver.assetExts.push("bin");
 
-const proxyWeather = createWeatherProxy(WEATHER_BASE_URL);
+const proxyWeather = createWeatherProxy(process.env.WEATHER_BASE_URL ?? WEATHER_BASE_URL);
 config.server.enhanceMiddleware = (middleware) => (request, response, next) =>
 	proxyWeather(request, response, () => middleware(request, response, next));
 

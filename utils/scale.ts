@@ -2,7 +2,7 @@ import { Dimensions } from "react-native";
 
 const DESIGN_WIDTH = 390;
 const MIN_SCALED_WIDTH = 340;
-export const MAX_SCALED_WIDTH = 430;
+const MAX_SCALED_WIDTH = 430;
 
 // A background launch has no window, and the screen can be in landscape for another app.
 const screenSize = Dimensions.get("screen");

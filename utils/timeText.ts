@@ -38,7 +38,7 @@ export function formatClockTime(timestamp: Timestamp, options: DisplayOptions): 
 }
 
 /** Returns "Sat" when `timestamp` is on another day than `now`, otherwise null. */
-export function formatOtherWeekday(
+function formatOtherWeekday(
 	timestamp: Timestamp,
 	now: Timestamp,
 	options: DisplayOptions,

@@ -7,7 +7,7 @@ export type PressureUnit = (typeof PRESSURE_UNITS)[number];
 export const HPA_PER_INHG = 33.8639;
 export const FEET_PER_METER = 1 / 0.3048;
 export const METERS_PER_STATUTE_MILE = 1609.344;
-export const MPH_PER_KNOT = 1852 / METERS_PER_STATUTE_MILE;
+const MPH_PER_KNOT = 1852 / METERS_PER_STATUTE_MILE;
 
 /** Converts knots to a whole number in `windUnit`. */
 export function convertSpeed(speedKt: number, windUnit: WindUnit): number {

@@ -10,6 +10,8 @@ import { NotificationNotice } from "@/components/settings/NotificationNotice";
 import { useAppSelector } from "@/store/hooks";
 import { selectCurrencyStatuses, selectIfrQuestion } from "@/store/log/currencySelectors";
 
+export { ErrorPage as ErrorBoundary } from "@/components/root/ErrorPage";
+
 export default function CurrencyScreen() {
 	const statuses = useAppSelector(selectCurrencyStatuses);
 	const ifrQuestion = useAppSelector(selectIfrQuestion);

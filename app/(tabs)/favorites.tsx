@@ -10,6 +10,8 @@ import { refreshFavorites } from "@/store/weather/refreshWeather";
 
 const openSearch = () => router.push("/airport/search");
 
+export { ErrorPage as ErrorBoundary } from "@/components/root/ErrorPage";
+
 export default function FavoritesScreen() {
 	const dispatch = useAppDispatch();
 	const { airports, primaryIdent } = useAppSelector((state) => state.favorites);

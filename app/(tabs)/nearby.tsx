@@ -11,6 +11,8 @@ import { AirportSearch } from "@/components/search/AirportSearch";
 import { MetarCard } from "@/components/weather/MetarCard";
 import { RefreshProblem } from "@/components/weather/RefreshProblem";
 
+export { ErrorPage as ErrorBoundary } from "@/components/root/ErrorPage";
+
 export default function NearbyScreen() {
 	const [center, setCenter] = useState<Airport | null>(null);
 	const [isSearching, setIsSearching] = useState(false);

@@ -1,8 +1,8 @@
 import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import * as v from "valibot";
 import { AppText } from "@/components/common/AppText";
-import { TextField } from "@/components/controls/TextField";
+import { FormTextField } from "@/components/controls/FormTextField";
 import { FormPage } from "@/components/page/FormPage";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { settingsChanged, settingsSchema } from "@/store/settings/settingsSlice";
@@ -17,22 +17,16 @@ export default function TailNumberScreen() {
 	const saveTailNumber = handleSubmit((values) => dispatch(settingsChanged(values)));
 	return (
 		<FormPage title="Tail Number" formState={formState} onSave={saveTailNumber}>
-			<Controller
+			<FormTextField
 				control={control}
 				name="tailNumber"
-				render={({ field, fieldState }) => (
-					<TextField
-						autoFocus
-						label="Tail Number"
-						placeholder="N123AB"
-						autoCapitalize="characters"
-						autoCorrect={false}
-						value={field.value}
-						errorMessage={fieldState.error?.message}
-						onChangeText={field.onChange}
-						onSubmitEditing={() => saveTailNumber()}
-					/>
-				)}
+				autoFocus
+				label="Tail Number"
+				placeholder="N123AB"
+				autoCapitalize="characters"
+				autoCorrect={false}
+
+				onSubmitEditing={() => saveTailNumber()}
 			/>
 			<AppText color="muted">
 				It heads your morning briefing and is never sent to the weather service.

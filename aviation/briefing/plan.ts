@@ -8,7 +8,7 @@ import { createBriefingContent } from "./content";
 import type { BriefingSchedule } from "./schedule";
 
 /** An id is this prefix followed by the briefing's local date. */
-export const BRIEFING_ID_PREFIX = "briefing-";
+const BRIEFING_ID_PREFIX = "briefing-";
 
 /** iOS keeps 64 pending notifications, of which currency reminders take up to 28. */
 const MAX_BRIEFING_COUNT = 28;

@@ -16,7 +16,7 @@ import { REQUIRED_COUNTS } from "./tasks";
 export const MEDICAL_MONTH_CHOICES = [6, 12, 24, 48, 60] as const;
 
 /** Catches a mistyped year, such as 0027. */
-export const MIN_ENTRY_DATE: CalendarDate = "1930-01-01";
+const MIN_ENTRY_DATE: CalendarDate = "1930-01-01";
 
 const DEFAULT_LANDING_COUNTS: Partial<Record<LogEntryType, number>> = {
 	night: REQUIRED_COUNTS.landings,

@@ -10,7 +10,7 @@ import { getCurrencyStatus, getCurrencyStatuses } from "./statuses";
 import type { LogSummary } from "./summary";
 import type { CurrencyStatus } from "./types";
 
-export const REMINDER_ID_PREFIX = "currency:";
+const REMINDER_ID_PREFIX = "currency:";
 
 const REMINDER_LEAD_DAYS = [30, 7, 1, 0];
 const REMINDER_MINUTE_OF_DAY = 9 * 60;

@@ -8,8 +8,6 @@ import { calendarDateSchema, sortNewestFirst, type LogEntryDraft } from "./logEn
 
 /** Everything that the statuses need from a log of any length: under 1 KB of JSON. */
 export const logSummarySchema = v.object({
-	/** The date of the latest entry that was counted. */
-	latestEntryDate: v.nullable(calendarDateSchema),
 	/** The date of the earliest entry that was left out for being in the future. */
 	nextEntryDate: v.nullable(calendarDateSchema),
 	night: landingSummarySchema,
@@ -40,7 +38,6 @@ export function summarizeLog(entries: readonly LogEntryDraft[], today: CalendarD
 	const landingEntries = selectItemEntries(pastEntries, "day");
 	const anchorEntries = pastEntries.filter((entry) => isAnchorKey(entry.type));
 	return {
-		latestEntryDate: pastEntries[0]?.date ?? null,
 		nextEntryDate: sortedEntries[futureCount - 1]?.date ?? null,
 		night: summarizeLandings(selectItemEntries(landingEntries, "night")),
 		day: summarizeLandings(landingEntries),

@@ -37,7 +37,6 @@ export const minimumsFormSchema = v.object({
 	worstCategory: minimumsSchema.entries.worstCategory,
 });
 
-export type MinimumsFormValues = v.InferInput<typeof minimumsFormSchema>;
 export type ParsedLimit = { value: number; error: null } | { value: null; error: string };
 
 /** Reads "3,000", "2.5", "2,5" or "2 1/2". The error says what is allowed. */

@@ -2,7 +2,7 @@ import { MINUTE_MS, type Timestamp } from "@/utils/time";
 import { MAX_CLOCK_SKEW_MS } from "@/utils/timeText";
 import type { Metar } from "./types";
 
-export const STALE_AFTER_MS = 90 * MINUTE_MS;
+const STALE_AFTER_MS = 90 * MINUTE_MS;
 
 export function isInFuture(timestamp: Timestamp, now: Timestamp): boolean {
 	return timestamp > now + MAX_CLOCK_SKEW_MS;

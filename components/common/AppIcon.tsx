@@ -1,5 +1,5 @@
 import MaterialIcons from "@expo/vector-icons/MaterialIcons";
-import type { ColorName } from "@/contexts/theme";
+import type { ColorName } from "@/utils/palette";
 import { usePalette } from "@/contexts/ThemeContext";
 import { scaleSize } from "@/utils/scale";
 

@@ -1,5 +1,6 @@
 import { StyleSheet, Text, type TextProps } from "react-native";
-import { TEXT_STYLES, type ColorName, type TextVariant } from "@/contexts/theme";
+import { TEXT_STYLES, type TextVariant } from "@/contexts/theme";
+import type { ColorName } from "@/utils/palette";
 import { usePalette } from "@/contexts/ThemeContext";
 
 export interface AppTextProps extends TextProps {

@@ -6,7 +6,7 @@ import { MIN_TARGET_SIZE, SPACING, TEXT_STYLES } from "@/contexts/theme";
 import { usePalette } from "@/contexts/ThemeContext";
 import { InlineError } from "@/components/common/InlineError";
 
-interface TextFieldProps extends Omit<TextInputProps, "label" | "error" | "ref"> {
+export interface TextFieldProps extends Omit<TextInputProps, "label" | "error" | "ref"> {
 	label: string;
 	/** Omits the underline, for a field that sits on a slider. */
 	isBorderless?: boolean;

@@ -1,5 +1,6 @@
 import { Text } from "react-native-svg";
-import { FONT_FAMILY, type ColorName } from "@/contexts/theme";
+import { FONT_FAMILY } from "@/contexts/theme";
+import type { ColorName } from "@/utils/palette";
 import { usePalette } from "@/contexts/ThemeContext";
 
 interface GraphicLabelProps {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import type { EntryFormField } from "@/aviation/currency/entryForm";
 import { ChoiceList } from "@/components/controls/ChoiceList";
 import { LineSwitch } from "@/components/controls/LineSwitch";
-import { TextField } from "@/components/controls/TextField";
+import { FormTextField } from "@/components/controls/FormTextField";
 import type { EntryFormControl } from "./useEntryForm";
 
 interface EntryFieldProps extends EntryFormField {
@@ -13,21 +13,19 @@ interface EntryFieldProps extends EntryFormField {
 }
 
 export function EntryField({ control, name, label, placeholder, presets }: EntryFieldProps) {
-	const { field, fieldState } = useController({ control, name });
+	const { field } = useController({ control, name });
 	if (typeof field.value === "boolean")
 		return <LineSwitch label={label} isOn={field.value} onChange={field.onChange} />;
 	const choices = presets?.map((preset) => ({ value: String(preset), label: String(preset) }));
 	return (
 		<View>
-			<TextField
+			<FormTextField
 				selectTextOnFocus
 				label={label}
 				placeholder={placeholder}
 				inputMode="numeric"
-				value={field.value}
-				errorMessage={fieldState.error?.message}
-				onChangeText={field.onChange}
-				onBlur={field.onBlur}
+				control={control}
+				name={name}
 			/>
 			{choices && (
 				<ChoiceList

@@ -3,7 +3,7 @@ import { ENTRY_FORM_FIELDS, MEDICAL_MONTH_CHOICES } from "@/aviation/currency/en
 import { formatEntryDate } from "@/aviation/currency/entryText";
 import type { LogEntryType } from "@/aviation/currency/logEntry";
 import { DateTimeField } from "@/components/controls/DateTimeField";
-import { TextField } from "@/components/controls/TextField";
+import { FormTextField } from "@/components/controls/FormTextField";
 import { selectToday } from "@/store/device/deviceSlice";
 import { useAppSelector } from "@/store/hooks";
 import { EntryField } from "./EntryField";
@@ -41,20 +41,7 @@ export function EntryFields({ control, type }: EntryFieldsProps) {
 					presets={type === "medical" ? MEDICAL_MONTH_CHOICES : undefined}
 				/>
 			))}
-			<Controller
-				control={control}
-				name="note"
-				render={({ field, fieldState }) => (
-					<TextField
-						multiline
-						label="Note"
-						placeholder="Optional"
-						value={field.value}
-						errorMessage={fieldState.error?.message}
-						onChangeText={field.onChange}
-					/>
-				)}
-			/>
+			<FormTextField multiline control={control} name="note" label="Note" placeholder="Optional" />
 		</>
 	);
 }

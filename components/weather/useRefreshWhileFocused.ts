@@ -9,6 +9,9 @@ export function useRefreshWhileFocused(refresh: () => Promise<unknown>): void {
 	const isFocused = useIsFocused();
 	const cycleCount = useAppSelector((state) => state.refresh.cycleCount);
 	useEffect(() => {
-		if (isFocused && appLifecycle.isForeground()) void refresh();
+		if (!isFocused || !appLifecycle.isForeground()) return;
+		// Lets the screen draw before its requests start.
+		const timer = setTimeout(refresh);
+		return () => clearTimeout(timer);
 	}, [isFocused, cycleCount, refresh, appLifecycle]);
 }

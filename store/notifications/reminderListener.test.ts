@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { createEntry, createNightEntry } from "@/test/support/logFixtures";
 import { launchPhone } from "@/test/support/simulatedPhone";
 import { createAirport } from "@/test/support/weatherFixtures";

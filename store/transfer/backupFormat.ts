@@ -10,7 +10,7 @@ import type { RootState } from "../types";
 import { updateChecksum } from "./backupChecksum";
 import { TransferError } from "./transferError";
 
-export const BACKUP_FORMAT_VERSION = 1;
+const BACKUP_FORMAT_VERSION = 1;
 
 const FORMAT_NAME = "tiedown-backup";
 /** Recognizes a backup by its first field, even when the rest is cut off. */

@@ -20,6 +20,11 @@ const ROUTES = {
 	"/settings/refresh-interval": "5 Minutes",
 	"/settings/currency-items": "Medical",
 	"/settings/airport-data": "Version",
+	"/settings/watch": /Synced|Waiting/,
+	"/settings/import": "Choose a File",
+	"/settings/export": "Share as CSV",
+	"/settings/backup": "Share a Backup",
+	"/settings/restore": "Choose a Backup",
 	"/settings/disclaimer": "Disclaimer",
 	"/settings/about": "Privacy",
 };

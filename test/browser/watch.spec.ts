@@ -22,7 +22,7 @@ test.beforeEach(async ({ app }) => {
 	await expect(getWatchPage(app, "main")).toContainText("Within minimums");
 });
 
-test("acceptance check 11: changed minimums reach the watch", async ({ app }) => {
+test("changed minimums reach the watch", async ({ app }) => {
 	await saveCrosswindLimit(app, "2");
 	await expect(getWatchPage(app, "main")).toContainText("Limits 3,000 ft • 5 SM • 2 kt • VFR");
 	await expect(getWatchPage(app, "main")).toContainText("Minimums exceeded");

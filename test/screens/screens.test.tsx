@@ -5,6 +5,7 @@ import { entrySaved } from "@/store/log/logSlice";
 import { createNightEntry } from "@/test/support/logFixtures";
 import { renderApp } from "@/test/support/renderApp";
 import { createSimulatedPhone, launchPhone } from "@/test/support/simulatedPhone";
+import { createAirport } from "@/test/support/weatherFixtures";
 import { MINUTE_MS } from "@/utils/time";
 
 const WAIT_OPTIONS = { timeout: 60_000 };
@@ -57,6 +58,17 @@ test("pulling Home down requests weather", async () => {
 	expect(phone.requests.map(({ url }) => url)).toContainEqual(
 		expect.stringContaining("metar?ids=KBJC"),
 	);
+});
+
+test("a full favorites list says so", async () => {
+	const airports = Array.from({ length: 100 }, (_, index) =>
+		createAirport({ ident: `TEST-${index}`, station: null }),
+	);
+	await renderApp(await launchPhone(airports), "/airport/KSEA");
+	fireEvent.press(await screen.findByLabelText("Add to favorites", {}, WAIT_OPTIONS));
+	expect(
+		await screen.findByText("You can keep 100 favorites. Delete one to add KSEA."),
+	).toBeOnTheScreen();
 });
 
 test("an unreadable log is reported before any screen opens", async () => {

@@ -1,19 +1,10 @@
 import type { AirportStatus } from "@/aviation/airportStatus";
 import type { FlightCategory } from "@/aviation/weather/types";
+import { DARK_PALETTE } from "@/utils/palette";
 import type { HexColor, Row } from "./faces";
 
-/** The phone's dark palette. */
-export const COLORS = {
-	background: "#000000",
-	foreground: "#FFFFFF",
-	muted: "#9E9E9E",
-	towered: "#4DA3FF",
-	untowered: "#F25CF2",
-	VFR: "#3DDC84",
-	MVFR: "#4DA3FF",
-	IFR: "#FF5449",
-	LIFR: "#F25CF2",
-};
+/** A watch is never inverted. */
+export const COLORS = DARK_PALETTE;
 
 const FONT_SIZES = { hero: 38, value: 24, row: 19, caption: 15 };
 

@@ -34,7 +34,7 @@ export function formatHeadwind(components: WindComponents, options: WindOptions)
 }
 
 /** Returns "Left crosswind 8G13 kt". */
-export function formatCrosswind(components: WindComponents, options: WindOptions): string {
+function formatCrosswind(components: WindComponents, options: WindOptions): string {
 	const speeds = formatSpeeds(components.crosswindKt, components.gustCrosswindKt, options);
 	return `${getCrosswindLabel(components)} ${speeds} ${options.windUnit}`;
 }
@@ -66,14 +66,14 @@ export function formatRunwayLines(
 }
 
 /** Returns "30 right". */
-export function speakRunwayIdent(ident: string): string {
+function speakRunwayIdent(ident: string): string {
 	return ident.replace(
 		/(\d)([LCR])/g,
 		(_match, digit: string, side: string) => digit + SIDE_NAMES[side],
 	);
 }
 
-export function speakComponents(components: WindComponents, options: WindOptions): string {
+function speakComponents(components: WindComponents, options: WindOptions): string {
 	const { label, speedKt, gustKt } = getAlongRunwaySpeeds(components);
 	const along = `${label} ${speakSpeeds(speedKt, gustKt, options)}`;
 	const across = speakSpeeds(components.crosswindKt, components.gustCrosswindKt, options);

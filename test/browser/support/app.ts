@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from "@playwright/test";
 
 /** 11:00 in Denver, the simulated phone's zone. */
-export const START_TIME = Date.parse("2027-01-07T18:00:00Z");
+const START_TIME = Date.parse("2027-01-07T18:00:00Z");
 
 /** Its only runway, 09/27, has true headings of 090° and 270°. */
 export const RUNWAY_27_AIRPORT = "KTKV";

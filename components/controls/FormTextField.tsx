@@ -1,0 +1,24 @@
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { TextField, type TextFieldProps } from "./TextField";
+
+interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+	control: Control<Values, unknown, Output>;
+	name: FieldPath<Values>;
+}
+
+export function FormTextField<Values extends FieldValues, Output>({
+	control,
+	name,
+	...fieldProps
+}: FormTextFieldProps<Values, Output>) {
+	const { field, fieldState } = useController({ control, name });
+	return (
+		<TextField
+			{...fieldProps}
+			value={field.value}
+			errorMessage={fieldState.error?.message}
+			onChangeText={field.onChange}
+			onBlur={field.onBlur}
+		/>
+	);
+}
