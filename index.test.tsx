@@ -42,7 +42,7 @@ beforeAll(async () => {
 	phone.runtime.dispose();
 });
 
-beforeEach(() => jest.useFakeTimers({ now: LAUNCH_TIME }));
+beforeEach(() => jest.useFakeTimers({ now: LAUNCH_TIME, advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
 
 async function fetchExceededWeather(url) {
