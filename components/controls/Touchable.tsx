@@ -1,16 +1,30 @@
 import {
 	Pressable,
 	StyleSheet,
+	type GestureResponderEvent,
 	type PressableProps,
 	type StyleProp,
 	type ViewStyle,
 } from "react-native";
 import { MIN_TARGET_SIZE } from "@/contexts/theme";
+import { isDoubleTap, type Tap } from "@/utils/doubleTap";
 import { playPressHaptic } from "@/utils/haptics";
 
 export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"> {
 	style?: StyleProp<ViewStyle>;
 	onPress(): void;
+}
+
+// Shared by all controls: pages change without a transition, so the second tap of a double tap
+// lands on whichever control replaced the first, such as Save in place of Add.
+let previousTap: Tap | null = null;
+
+/** Records the tap, and returns false if it repeats the previous one. */
+function acceptTap({ nativeEvent, timeStamp }: GestureResponderEvent): boolean {
+	const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: timeStamp };
+	const isRepeat = isDoubleTap(previousTap, tap);
+	previousTap = tap;
+	return !isRepeat;
 }
 
 export function Touchable({ style, onPress, disabled, ...pressableProps }: TouchableProps) {
@@ -19,7 +33,8 @@ export function Touchable({ style, onPress, disabled, ...pressableProps }: Touch
 			role="button"
 			disabled={disabled}
 			style={({ pressed }) => [styles.target, style, (pressed || disabled) && styles.dimmed]}
-			onPress={() => {
+			onPress={(event) => {
+				if (!acceptTap(event)) return;
 				playPressHaptic();
 				onPress();
 			}}

@@ -111,3 +111,9 @@ test("without night currency, Home gives the hours with no passengers", async ({
 	await app.openTab("Home");
 	await app.expectTexts("No passengers from 17:52 to 06:22");
 });
+
+test("a double tap on Add does not save the form that it opens", async ({ app }) => {
+	await app.doubleTapButton("Add entry", app.getButton("Save"));
+	await app.tapButton("Back");
+	await expect(app.getButton(/^Night Not current/)).toBeVisible();
+});

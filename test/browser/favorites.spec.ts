@@ -54,3 +54,9 @@ test("the star saves an airport from its page", async ({ app }) => {
 	await app.openTab("Favorites");
 	await expect(getCodes(app)).toHaveText(["KBJC", "KLMO", "KASE"]);
 });
+
+test("a double tap on Delete does not delete the next favorite too", async ({ app }) => {
+	await app.tapButton("Edit favorites");
+	await app.doubleTapButton("Delete KBJC", app.getButton("Undo"));
+	await expect(getCodes(app)).toHaveText(["KLMO"]);
+});

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { RefreshControl } from "react-native";
 import * as sky from "@/aviation/sky/sky";
 import { entrySaved } from "@/store/log/logSlice";
@@ -7,6 +7,7 @@ import { renderApp } from "@/test/support/renderApp";
 import { createSimulatedPhone, launchPhone } from "@/test/support/simulatedPhone";
 import { createAirport } from "@/test/support/weatherFixtures";
 import { MINUTE_MS } from "@/utils/time";
+import { pressElement } from "./pressElement";
 
 const WAIT_OPTIONS = { timeout: 60_000 };
 
@@ -65,7 +66,7 @@ test("a full favorites list says so", async () => {
 		createAirport({ ident: `TEST-${index}`, station: null }),
 	);
 	await renderApp(await launchPhone(airports), "/airport/KSEA");
-	fireEvent.press(await screen.findByLabelText("Add to favorites", {}, WAIT_OPTIONS));
+	pressElement(await screen.findByLabelText("Add to favorites", {}, WAIT_OPTIONS));
 	expect(
 		await screen.findByText("You can keep 100 favorites. Delete one to add KSEA."),
 	).toBeOnTheScreen();
@@ -94,6 +95,6 @@ test("the error page retries a screen that threw", async () => {
 	await renderApp(await launchPhone(["KBJC"]));
 	getSky.mockRestore();
 	consoleError.mockRestore();
-	await act(async () => fireEvent.press(screen.getByText("Try Again")));
+	await act(async () => pressElement(screen.getByText("Try Again")));
 	expect(screen.getByText("Field elevation 5,673 ft")).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, screen } from "expo-router/testing-library";
 import { createSampleLogbook } from "@/dev/sampleLogbook";
 import * as csvRows from "@/aviation/logbook/csvRows";
 import { renderApp } from "@/test/support/renderApp";
@@ -10,6 +10,7 @@ import {
 	importText,
 	NIGHT_LOGBOOK,
 } from "@/test/support/transferFixtures";
+import { pressElement } from "./pressElement";
 
 const BACKUP_V1 = readFileSync("test/fixtures/backup-v1.json", "utf8");
 const INSTRUMENT_LOGBOOK = "Date,Approaches,Hold,Tracking\n2026-11-14,6,yes,yes";
@@ -18,7 +19,7 @@ const findText = (text) => screen.findByText(text, {}, { timeout: 60_000 });
 
 async function pressText(text) {
 	const element = await findText(text);
-	await act(async () => fireEvent.press(element));
+	await act(async () => pressElement(element));
 }
 
 let phone;
@@ -66,7 +67,7 @@ test("Back returns to the question with its answer selected", async () => {
 	await chooseLogbook("Date,Takeoffs,Landings\n3/4/2026,1,1");
 	await pressText(/^Day first/);
 	await findText("1 new entry");
-	fireEvent.press(screen.getByLabelText("Back"));
+	pressElement(screen.getByLabelText("Back"));
 	expect(screen.getByRole("radio", { name: /^Day first/ })).toBeChecked();
 });
 
@@ -84,7 +85,7 @@ test.each([
 	const textPromise = new Promise((resolve) => (resolveText = resolve));
 	await chooseFile("/settings/import", createPickedFile("", { readText: () => textPromise }));
 	await act(() => jest.advanceTimersByTimeAsync(10));
-	await act(async () => fireEvent.press(getButton()));
+	await act(async () => pressElement(getButton()));
 
 	let lastLineNumber = 0;
 	const { iterateCsvRows } = csvRows;

@@ -1,10 +1,16 @@
 import { test as baseTest, expect } from "@playwright/test";
+import { DOUBLE_TAP_INTERVAL_MS, isDoubleTap } from "../../../utils/doubleTap";
 
 /** 11:00 in Denver, the simulated phone's zone. */
 const START_TIME = Date.parse("2027-01-07T18:00:00Z");
 
 /** Its only runway, 09/27, has true headings of 090° and 270°. */
 export const RUNWAY_27_AIRPORT = "KTKV";
+
+async function getCenter(locator) {
+	const { x, y, width, height } = await locator.boundingBox();
+	return { x: x + width / 2, y: y + height / 2 };
+}
 
 export function createAppDriver(page) {
 	const phone = page.getByRole("main");
@@ -18,8 +24,20 @@ export function createAppDriver(page) {
 			.filter({ visible: true });
 	const getButton = (name) => phone.getByRole("button", { name, exact: true });
 	const getField = (name) => phone.getByRole("textbox", { name, exact: true });
-	const tapButton = (name) => getButton(name).first().click();
-	const openTab = (name) => phone.getByRole("tab", { name }).click();
+	const tapButton = (name) => tapControl(getButton(name).first());
+	const openTab = (name) => tapControl(phone.getByRole("tab", { name }));
+
+	let previousTap = null;
+
+	/** Waits first if the app would ignore this tap as the second of a double tap. */
+	async function tapControl(locator) {
+		await locator.hover();
+		const center = await getCenter(locator);
+		if (isDoubleTap(previousTap, { ...center, timeMs: Date.now() }))
+			await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+		await locator.click();
+		previousTap = { ...center, timeMs: Date.now() };
+	}
 
 	async function pickAirport(fieldName, code) {
 		await getField(fieldName).fill(code);
@@ -50,8 +68,8 @@ export function createAppDriver(page) {
 		openTab,
 		pickAirport,
 		launch,
-		selectChoice: (name) => phone.getByRole("radio", { name, exact: true }).click(),
-		toggleSwitch: (name) => phone.getByRole("switch", { name, exact: true }).click(),
+		selectChoice: (name) => tapControl(phone.getByRole("radio", { name, exact: true })),
+		toggleSwitch: (name) => tapControl(phone.getByRole("switch", { name, exact: true })),
 		setPanelOption: (label, value) =>
 			panel.getByRole("combobox", { name: label, exact: true }).selectOption(value),
 		clickPanelButton: (name) => panel.getByRole("button", { name, exact: true }).click(),
@@ -79,6 +97,24 @@ export function createAppDriver(page) {
 		async sendMetar(metar) {
 			await panel.getByRole("textbox", { name: "Typed METAR" }).fill(metar);
 			await panel.getByRole("button", { name: "Send" }).click();
+		},
+
+		/** Taps again once `nextLocator` is shown. The events are stamped 200 ms apart on any machine. */
+		async doubleTapButton(name, nextLocator) {
+			await getButton(name).hover();
+			await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+			const center = await getCenter(getButton(name));
+			const session = await page.context().newCDPSession(page);
+			const dispatchTap = async (timeMs) => {
+				const event = { ...center, button: "left", clickCount: 1, timestamp: timeMs / 1000 };
+				for (const type of ["mousePressed", "mouseReleased"])
+					await session.send("Input.dispatchMouseEvent", { ...event, type });
+			};
+			const firstTapAt = Date.now();
+			await dispatchTap(firstTapAt);
+			await nextLocator.waitFor();
+			await dispatchTap(firstTapAt + 200);
+			await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
 		},
 
 		async swipeLeft(locator) {
