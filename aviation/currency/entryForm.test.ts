@@ -1,7 +1,12 @@
 import * as v from "valibot";
 import { createSampleLog } from "@/dev/sampleLog";
 import { createNightEntry } from "@/test/support/logFixtures";
-import { createEntryFormSchema, getDefaultFormValues, toFormValues } from "./entryForm";
+import {
+	changeFormType,
+	createEntryFormSchema,
+	getDefaultFormValues,
+	toFormValues,
+} from "./entryForm";
 import { EMPTY_ENTRY_FIELDS } from "./logEntry";
 
 const TODAY = "2027-01-07";
@@ -81,4 +86,19 @@ test("opening and saving an entry changes nothing", () => {
 	expect(entries.map((entry) => ({ ...entry, ...v.parse(schema, toFormValues(entry)) }))).toEqual(
 		entries,
 	);
+});
+
+test.each([
+	["day", { count: "2", takeoffs: "1" }, "night", { count: "2", takeoffs: "1" }],
+	["night", {}, "day", { count: "1" }],
+	["night", { count: "6" }, "instrument", { count: "0" }],
+	["night", { date: "2026-12-01", note: "Solo" }, "ipc", { date: "2026-12-01", note: "Solo" }],
+])("a new %s entry with %j, changed to %s, has %j", (previousType, overrides, type, expected) => {
+	const values = { ...getDefaultFormValues(previousType, TODAY), ...overrides };
+	expect(changeFormType(values, type, undefined)).toMatchObject({ ...expected, type });
+});
+
+test("one saved day landing, changed to night, stays one landing", () => {
+	const entry = { ...EMPTY_ENTRY_FIELDS, type: "day", date: TODAY, count: 1, takeoffs: 1 };
+	expect(changeFormType(toFormValues(entry), "night", entry).count).toBe("1");
 });

@@ -178,8 +178,25 @@ export function toFormValues(entry: LogEntryDraft): EntryFormValues {
 	};
 }
 
-/** Also the values to take when the type changes, so that 3 landings never become 3 approaches. */
 export function getDefaultFormValues(type: LogEntryType, date: CalendarDate): EntryFormValues {
 	const count = DEFAULT_LANDING_COUNTS[type] ?? 0;
 	return toFormValues({ ...EMPTY_ENTRY_FIELDS, type, date, count, takeoffs: count });
+}
+
+/**
+ * Returns the form's values after its type changes. Counts that the pilot entered carry over
+ * between day and night only, so that 3 landings never become 3 approaches.
+ */
+export function changeFormType(
+	values: EntryFormValues,
+	type: LogEntryType,
+	editedEntry: LogEntryDraft | undefined,
+): EntryFormValues {
+	const { date, note, count, takeoffs } = values;
+	const initialValues =
+		editedEntry?.type === type ? toFormValues(editedEntry) : getDefaultFormValues(type, date);
+	const hasDefaultCounts =
+		!editedEntry && count === getDefaultFormValues(values.type, date).count && takeoffs === "";
+	const keepsCounts = !hasDefaultCounts && isLandingKey(values.type) && isLandingKey(type);
+	return { ...initialValues, date, note, ...(keepsCounts && { count, takeoffs }) };
 }

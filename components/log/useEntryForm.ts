@@ -2,6 +2,7 @@ import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useEffect, useMemo, useState } from "react";
 import { useForm, type Control } from "react-hook-form";
 import {
+	changeFormType,
 	createEntryFormSchema,
 	getDefaultFormValues,
 	toFormValues,
@@ -32,10 +33,10 @@ export function useEntryForm(type: LogEntryType, editedEntry: LogEntry | undefin
 
 	// The type page reports its choice through the route parameters.
 	useEffect(() => {
-		const { type: previousType, date, note } = getValues();
-		if (type !== previousType)
-			reset({ ...getDefaultFormValues(type, date), note }, { keepDefaultValues: true });
-	}, [type, getValues, reset]);
+		const values = getValues();
+		if (type !== values.type)
+			reset(changeFormType(values, type, editedEntry), { keepDefaultValues: true });
+	}, [type, editedEntry, getValues, reset]);
 
 	const saveEntry = handleSubmit(async (draft) => {
 		await yieldToEventLoop();

@@ -117,3 +117,13 @@ test("a double tap on Add does not save the form that it opens", async ({ app })
 	await app.tapButton("Back");
 	await expect(app.getButton(/^Night Not current/)).toBeVisible();
 });
+
+test("an edited entry changed to another type and back keeps its count", async ({ app }) => {
+	await logNightLandings(app, 1);
+	await openLatestEntry(app);
+	for (const type of [/^IPC/, /^Night/]) {
+		await app.tapButton(/^Type/);
+		await app.selectChoice(type);
+	}
+	await expect(app.getField("Full-Stop Landings")).toHaveValue("1");
+});
