@@ -102,6 +102,12 @@ test.each([
 	["VCTS", ["nearbyThunderstorm"]],
 	["-FZRA FZDZ", ["freezingRain", "freezingDrizzle"]],
 	["FZUP", ["freezingPrecipitation"]],
+	["+TSRAGR +FC", ["tornado", "thunderstorm", "hail"]],
+	["FC SQ", ["funnelCloud", "squalls"]],
+	["-RAPL", ["icePellets"]],
+	["VA", ["volcanicAsh"]],
+	["+SS DS", ["sandstorm", "dustStorm"]],
+	["-SHGSSN", []],
 	["-SHRA FZFG RMK TSNO", []],
 ])("the hazards of %s are %j", (groups, expected) => {
 	expect(createAirportStatus({ metar: `10SM ${groups}` }).hazards).toEqual(expected);

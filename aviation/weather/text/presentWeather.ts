@@ -38,15 +38,23 @@ const PHENOMENON_NAMES: Record<string, string> = {
 const INTENSITY_NAMES: Record<string, string> = { "-": "light", "+": "heavy" };
 
 const HAZARD_NAMES: Record<Hazard, string> = {
+	tornado: "tornado or waterspout",
+	funnelCloud: "funnel cloud",
 	thunderstorm: "thunderstorm",
 	nearbyThunderstorm: "thunderstorm nearby",
 	freezingRain: "freezing rain",
 	freezingDrizzle: "freezing drizzle",
 	freezingPrecipitation: "freezing precipitation",
+	hail: "hail",
+	icePellets: "ice pellets",
+	squalls: "squalls",
+	volcanicAsh: "volcanic ash",
+	sandstorm: "sandstorm",
+	dustStorm: "dust storm",
 };
 
 function describeWeatherCode(code: string): string {
-	if (code === "+FC") return "tornado or waterspout";
+	if (code === "+FC") return HAZARD_NAMES.tornado;
 	const parts: string[] = code.match(/[A-Z]{2}/g) ?? [];
 	const getNames = (names: Record<string, string>) => parts.flatMap((part) => names[part] ?? []);
 	const phenomena = joinWithAnd(getNames(PHENOMENON_NAMES));
