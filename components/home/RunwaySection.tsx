@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { getSteadyDirectionDeg } from "@/aviation/weather/runwayWind";
 import {
-	ACTIVE_RUNWAY_NOTE,
+	formatActiveRunwayNote,
 	formatActiveRunway,
 	formatRunwayLines,
 	speakActiveRunway,
@@ -46,7 +46,7 @@ export function RunwaySection({ status, options }: AirportView) {
 			{activeRunway && (
 				<AppText color="muted">
 					{activeRunway.components
-						? ACTIVE_RUNWAY_NOTE
+						? formatActiveRunwayNote(status.airport)
 						: "The longest runway. Another may be in use."}
 				</AppText>
 			)}

@@ -66,3 +66,8 @@ test("the airport page lists components for every runway end", async ({ app }) =
 	await expect(app.getText("Headwind 17G26 kt Left crosswind 10G15 kt")).toHaveCount(3);
 	await expect(app.getText("Tailwind 17G26 kt Right crosswind 10G15 kt")).toHaveCount(3);
 });
+
+test("an untowered airport's runway note names no tower", async ({ app }) => {
+	await app.launchWithAirport("KLMO");
+	await app.expectTexts("The runway the wind favors. Traffic may use another.");
+});

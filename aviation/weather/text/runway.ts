@@ -3,7 +3,9 @@ import { isCalm, type ActiveRunway, type WindComponents } from "../runwayWind";
 import type { Wind } from "../types";
 import { formatSpeeds, omitKnots, speakSpeeds, type WindOptions } from "./wind";
 
-export const ACTIVE_RUNWAY_NOTE = "The runway the wind favors. The tower may use another.";
+export function formatActiveRunwayNote({ isTowered }: { isTowered: boolean }): string {
+	return `The runway the wind favors. ${isTowered ? "The tower" : "Traffic"} may use another.`;
+}
 
 const SIDE_NAMES: Record<string, string> = { L: " left", C: " center", R: " right" };
 

@@ -8,7 +8,7 @@ import {
 import { formatCategory, formatCompactSummary } from "@/aviation/weather/text/conditions";
 import { formatPresentWeather } from "@/aviation/weather/text/presentWeather";
 import {
-	ACTIVE_RUNWAY_NOTE,
+	formatActiveRunwayNote,
 	formatActiveRunway,
 	formatCompactComponents,
 	formatMissingComponents,
@@ -58,7 +58,9 @@ export function buildMainPage(data: MetarData): PageFace {
 	const updateFailure = formatUpdateFailure(data);
 	const permissionNotice = formatPermissionNotice(data);
 	const limits = `Limits ${formatLimits(status.minimums, options)}`;
-	const runwayNote = status.activeRunway?.components ? ACTIVE_RUNWAY_NOTE : null;
+	const runwayNote = status.activeRunway?.components
+		? formatActiveRunwayNote(status.airport)
+		: null;
 	// A stale report's age is in the row with its badge.
 	const age =
 		status.reportState === "fresh" && formatAge(metar.observedAt, now).replace(" ago", "");
