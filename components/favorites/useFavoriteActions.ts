@@ -5,6 +5,7 @@ import {
 	favoriteRemoved,
 	MAX_FAVORITE_COUNT,
 	selectFavorite,
+	selectPrimaryAirport,
 } from "@/store/favorites/favoritesSlice";
 import { useAppStore } from "@/store/hooks";
 
@@ -30,8 +31,11 @@ export function useFavoriteActions() {
 		const { airports, primaryIdent } = getState().favorites;
 		const index = airports.findIndex(({ ident }) => ident === airport.ident);
 		dispatch(favoriteRemoved(airport.ident));
+		const promotedAirport = primaryIdent === airport.ident && selectPrimaryAirport(getState());
 		showToast({
-			message: `${airport.code} deleted`,
+			message: promotedAirport
+				? `${airport.code} deleted. ${promotedAirport.code} is now your primary airport.`
+				: `${airport.code} deleted`,
 			onUndo: () => addFavorite(airport, { index, isPrimary: primaryIdent === airport.ident }),
 		});
 	}

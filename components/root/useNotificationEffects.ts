@@ -1,5 +1,5 @@
 import { router, type Href } from "expo-router";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import type { NotificationChannel } from "@/aviation/notification";
 import { useServices } from "@/contexts/ServicesContext";
 import { useAppSelector } from "@/store/hooks";
@@ -16,16 +16,29 @@ function openChannelRoute(channel: NotificationChannel): void {
 	else router.navigate(ROUTES_BY_CHANNEL[channel]);
 }
 
-/** Opens the screen of a tapped notification, and plays a haptic when an alert is delivered. */
-export function useNotificationEffects(): void {
+/**
+ * Opens the screen of a tapped notification, and plays a haptic when an alert is delivered.
+ * Returns the number of notifications tapped.
+ */
+export function useNotificationEffects(): number {
 	const { notifier, appLifecycle } = useServices();
 	const lastAlertAt = useAppSelector((state) => state.notifications.alerts.lastAlertAt);
 	const previousAlertAt = useRef(lastAlertAt);
+	const [tapCount, setTapCount] = useState(0);
 
-	useEffect(() => notifier.subscribeToTaps(openChannelRoute), [notifier]);
+	useEffect(
+		() =>
+			notifier.subscribeToTaps((channel) => {
+				openChannelRoute(channel);
+				setTapCount((count) => count + 1);
+			}),
+		[notifier],
+	);
 
 	useEffect(() => {
 		if (lastAlertAt !== previousAlertAt.current && appLifecycle.isForeground()) playAlertHaptic();
 		previousAlertAt.current = lastAlertAt;
 	}, [lastAlertAt, appLifecycle]);
+
+	return tapCount;
 }

@@ -27,6 +27,7 @@ test("the order survives a restart", async ({ app }) => {
 test("deleting the primary promotes the next favorite", async ({ app }) => {
 	await app.tapButton("Edit favorites");
 	await app.tapButton("Delete KBJC");
+	await app.expectTexts("KBJC deleted. KLMO is now your primary airport.");
 	await app.openTab("Home");
 	await app.expectTexts("KLMO • Vance Brand");
 });

@@ -65,3 +65,12 @@ test("the banner for denied notifications leads to the system settings", async (
 	await app.tapButton("Open Settings");
 	await expect(app.getText(/Notifications are off/)).toHaveCount(0);
 });
+
+test("tapping an alert scrolls Home back to the status", async ({ app }) => {
+	await app.tapButton("Save");
+	await app.getButton("Runways and Full Text").scrollIntoViewIfNeeded();
+	await app.openTab("Settings");
+	await app.sendMetar(CROSSWIND_15_KT);
+	await app.clickPanelButton("Tap");
+	await expect(app.getText("Exceeded")).toBeInViewport();
+});
