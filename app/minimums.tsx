@@ -8,6 +8,7 @@ import { LastCheckNote } from "@/components/minimums/LastCheckNote";
 import { LimitField } from "@/components/minimums/LimitField";
 import { useMinimumsForm } from "@/components/minimums/useMinimumsForm";
 import { FormPage } from "@/components/page/FormPage";
+import { NoReportNotice } from "@/components/settings/NoReportNotice";
 import { NotificationNotice } from "@/components/settings/NotificationNotice";
 import { useAppSelector } from "@/store/hooks";
 
@@ -21,6 +22,7 @@ export default function MinimumsScreen() {
 	const { control, formState, saveMinimums } = useMinimumsForm();
 	return (
 		<FormPage title="Personal Minimums" formState={formState} onSave={saveMinimums}>
+			<NoReportNotice />
 			<NotificationNotice channel="minimums" isInUse={areAlertsOn} />
 			<Column gap="small">
 				<LimitField control={control} name="ceilingFt" label="Minimum Ceiling" />

@@ -91,3 +91,9 @@ export function getAirportStatus(input: AirportStatusInput): AirportStatus {
 				: UNKNOWN_CHECK,
 	};
 }
+
+/** True when the service's last answer had no fresh report. A failed request proves nothing. */
+export function isNotReporting({ reportState, metar, checkedAt }: AirportStatus): boolean {
+	if (metar === null || checkedAt === null) return reportState === "noReport";
+	return isStale(metar, checkedAt);
+}

@@ -30,6 +30,7 @@ function createStore(services: Services) {
 	const extraArgument: ThunkContext = {
 		services,
 		airportTableCache: createAirportTableCache(services.bundledFiles),
+		weatherRequests: new Map(),
 		persistence: createPersistence(services, {
 			dispatch: (action) => void store.dispatch(action),
 			getState: () => store.getState(),

@@ -10,6 +10,8 @@ export interface ThunkContext {
 	services: Services;
 	airportTableCache: AirportTableCache;
 	persistence: Persistence;
+	/** The latest request of each type for each station, so that overlapping refreshes share it. */
+	weatherRequests: Map<string, Promise<void>>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;

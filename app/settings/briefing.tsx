@@ -8,6 +8,7 @@ import {
 	parseMinuteOfDay,
 	WEEKDAY_NAMES,
 } from "@/components/settings/briefingText";
+import { NoReportNotice } from "@/components/settings/NoReportNotice";
 import { NotificationNotice } from "@/components/settings/NotificationNotice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { requestNotificationPermission } from "@/store/notifications/notifierThunks";
@@ -30,6 +31,7 @@ export default function BriefingScreen() {
 
 	return (
 		<Page title="Morning Briefing">
+			<NoReportNotice />
 			<NotificationNotice channel="briefing" isInUse={weekdays.length > 0} />
 			<DateTimeField
 				mode="time"

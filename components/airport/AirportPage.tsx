@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 import { formatLocation, formatShortName } from "@/aviation/airports/airportText";
 import type { Airport } from "@/aviation/airports/types";
+import { isNotReporting } from "@/aviation/airportStatus";
 import { splitRawTaf } from "@/aviation/weather/text/forecast";
 import { AppText } from "@/components/common/AppText";
 import { TextButton } from "@/components/controls/TextButton";
@@ -15,6 +16,7 @@ import { useRefreshWhileFocused } from "@/components/weather/useRefreshWhileFocu
 import { useShowToast } from "@/contexts/ToastContext";
 import { selectFavorite } from "@/store/favorites/favoritesSlice";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { startRefreshCycle } from "@/store/weather/refreshCycle";
 import { refreshWeather } from "@/store/weather/refreshWeather";
 import { joinDetails } from "@/utils/text";
 import { HistorySection } from "./HistorySection";
@@ -40,6 +42,12 @@ export function AirportPage({ airport }: AirportPageProps) {
 	);
 	useRefreshWhileFocused(refreshAirport);
 
+	const refreshPage = () => {
+		// A refresh cycle also updates the nearest reporting airport.
+		if (isNotReporting(view.status)) dispatch(startRefreshCycle());
+		return refreshAirport();
+	};
+
 	const makePrimary = () => {
 		if (addFavorite(airport, { isPrimary: true }))
 			showToast({ message: `${airport.code} is now your primary airport` });
@@ -53,13 +61,17 @@ export function AirportPage({ airport }: AirportPageProps) {
 					? { icon: "star", label: "Remove from favorites", onPress: () => removeFavorite(airport) }
 					: { icon: "star-border", label: "Add to favorites", onPress: () => addFavorite(airport) }
 			}
-			onRefresh={refreshAirport}
+			onRefresh={refreshPage}
 		>
 			<CurrentConditions {...view} />
 			{!isPrimary && (
 				<TextButton
 					label="Make Primary"
-					detail="Shows on Home and your watch, with alerts."
+					detail={
+						isNotReporting(view.status)
+							? "Shows on Home and your watch. With no reports, it gets no alerts."
+							: "Shows on Home and your watch, with alerts."
+					}
 					onPress={makePrimary}
 				/>
 			)}

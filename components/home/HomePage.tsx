@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { formatShortName } from "@/aviation/airports/airportText";
 import type { Airport } from "@/aviation/airports/types";
+import { isNotReporting } from "@/aviation/airportStatus";
 import { openAirport } from "@/components/airport/openAirport";
 import { TextButton } from "@/components/controls/TextButton";
 import { Page } from "@/components/page/Page";
@@ -10,6 +11,7 @@ import { RawReport } from "@/components/weather/RawReport";
 import { useAirportView } from "@/components/weather/useAirportView";
 import { useShowToast } from "@/contexts/ToastContext";
 import { useAppDispatch, useAppSelector, useAppStore } from "@/store/hooks";
+import { startRefreshCycle } from "@/store/weather/refreshCycle";
 import { selectWeatherFailure } from "@/store/weather/refreshSlice";
 import { refreshFavorites } from "@/store/weather/refreshWeather";
 import { joinDetails } from "@/utils/text";
@@ -33,8 +35,14 @@ export function HomePage({ airport }: HomePageProps) {
 
 	// Most refreshes change nothing on screen, so a successful one is acknowledged.
 	const refreshWeather = async () => {
+		if (isNotReporting(view.status)) {
+			// A refresh cycle also updates the nearest reporting airport.
+			dispatch(startRefreshCycle());
+			showToast({ message: "Checking for new reports" });
+			return;
+		}
 		await dispatch(refreshFavorites());
-		if (!isLoading && !selectWeatherFailure(store.getState(), [airport]))
+		if (!selectWeatherFailure(store.getState(), [airport]))
 			showToast({ message: "Checked for new reports just now" });
 	};
 

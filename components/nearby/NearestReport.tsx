@@ -4,8 +4,9 @@ import type { Airport } from "@/aviation/airports/types";
 import { AppText } from "@/components/common/AppText";
 import { Section } from "@/components/common/Section";
 import { MetarCard } from "@/components/weather/MetarCard";
+import { RefreshProblem } from "@/components/weather/RefreshProblem";
 import { useRefreshWhileFocused } from "@/components/weather/useRefreshWhileFocused";
-import { useAppDispatch } from "@/store/hooks";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import {
 	findNearestReportingAirport,
 	MAX_ALTERNATE_DISTANCE_NM,
@@ -24,6 +25,7 @@ export function NearestReport({ airport }: NearestReportProps) {
 		useCallback(() => dispatch(findNearestReportingAirport(airport)), [airport, dispatch]),
 	);
 	useRefreshWhileFocused(runLoad);
+	const isOnline = useAppSelector((state) => state.device.isOnline);
 	const nearest = result.status === "loaded" ? result.value : undefined;
 
 	return (
@@ -35,6 +37,10 @@ export function NearestReport({ airport }: NearestReportProps) {
 			)}
 			{nearest && (
 				<MetarCard airport={nearest.airport} distanceText={formatDistanceAndBearing(nearest)} />
+			)}
+			{/* Being offline, or a failure at the airport's own station, is already shown above. */}
+			{nearest && airport.station === null && isOnline && (
+				<RefreshProblem airports={[nearest.airport]} />
 			)}
 		</Section>
 	);

@@ -6,6 +6,7 @@ import {
 	NEARBY_RADIUS_NM,
 } from "@/aviation/airports/nearby";
 import type { Airport, AirportDistance, Position } from "@/aviation/airports/types";
+import { isNotReporting } from "@/aviation/airportStatus";
 import type { ReportingStation } from "@/aviation/weather/replies";
 import { DAY_MS, MINUTE_MS } from "@/utils/time";
 import { loadAirportTable } from "../airports/airportThunks";
@@ -68,10 +69,9 @@ export function findNearestReportingAirport(
 				.filter(({ airport }) => airport.ident !== origin.ident)
 				.slice(0, MAX_ALTERNATE_CANDIDATE_COUNT);
 			await dispatch(refreshMetars(candidates.flatMap(({ airport }) => airport.station ?? [])));
-			const nearest = candidates.find(({ airport }) => {
-				const { reportState } = selectAirportStatus(getState(), airport);
-				return reportState === "fresh" || reportState === "unchecked";
-			});
+			const nearest = candidates.find(
+				({ airport }) => !isNotReporting(selectAirportStatus(getState(), airport)),
+			);
 			if (nearest) return nearest;
 		}
 		return null;

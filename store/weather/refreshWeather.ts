@@ -37,14 +37,11 @@ function isRequestDue(
 	return Math.abs(now - checkedAt) >= MIN_REQUEST_INTERVAL_MS;
 }
 
-function refreshReports<Report extends { station: string }>(
-	requestedStations: readonly string[],
+function requestReports<Report extends { station: string }>(
+	stations: string[],
 	{ requestType, fetchReports, mergeReports }: ReportSource<Report>,
 ): AppThunk<Promise<void>> {
 	return async (dispatch, getState, { services: { clock, weather } }) => {
-		const stations = [...new Set(requestedStations)].filter((station) =>
-			isRequestDue(getState(), requestType, station, clock.getTime()),
-		);
 		if (stations.length === 0) return;
 		dispatch(requestStarted({ requestType, stations }));
 
@@ -83,6 +80,22 @@ function refreshReports<Report extends { station: string }>(
 				failure: "unreadable",
 			}),
 		);
+	};
+}
+
+/** Resolves once every station has an outcome, including those that were already loading. */
+function refreshReports<Report extends { station: string }>(
+	stations: readonly string[],
+	source: ReportSource<Report>,
+): AppThunk<Promise<void>> {
+	return async (dispatch, getState, { services: { clock }, weatherRequests }) => {
+		const getRequestKey = (station: string) => `${source.requestType}/${station}`;
+		const dueStations = [...new Set(stations)].filter((station) =>
+			isRequestDue(getState(), source.requestType, station, clock.getTime()),
+		);
+		const request = dispatch(requestReports(dueStations, source));
+		for (const station of dueStations) weatherRequests.set(getRequestKey(station), request);
+		await Promise.all(stations.map((station) => weatherRequests.get(getRequestKey(station))));
 	};
 }
 

@@ -71,3 +71,34 @@ test("an untowered airport's runway note names no tower", async ({ app }) => {
 	await app.launchWithAirport("KLMO");
 	await app.expectTexts("The runway the wind favors. Traffic may use another.");
 });
+
+test.describe("a primary airport with no station", () => {
+	test.beforeEach(async ({ app }) => {
+		await app.launchWithAirport("CO12");
+		await app.expectTexts("KDEN");
+	});
+
+	test("Refresh updates the nearest reporting airport", async ({ app }) => {
+		await app.openTab("Settings");
+		await app.tapButton(/^Refresh Interval/);
+		await app.selectChoice("60 Minutes");
+		await app.clickPanelButton("+15 min");
+		await app.setPanelOption("Scenario", "VFR");
+		await app.openTab("Home");
+		await app.expectTexts("Denver Intl • just now");
+		for (let stepIndex = 0; stepIndex < 3; stepIndex++) await app.clickPanelButton("+15 min");
+		await app.expectTexts("Denver Intl • 45 min ago");
+		await app.tapButton("Refresh weather");
+		await app.expectTexts(/^Denver\sIntl\s•\s[89]\smin\sago$/);
+	});
+
+	test("a failed request for the nearest reporting airport is shown", async ({ app }) => {
+		await app.setPanelOption("Scenario", "HTTP error");
+		await app.expectTexts("KDEN", /refused the request/);
+	});
+
+	test("Minimums says that no alert will come", async ({ app }) => {
+		await app.tapButton("Personal minimums");
+		await app.expectTexts(/^CO12 isn't reporting weather, so you get no alerts/);
+	});
+});
