@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { AltimeterTrend } from "@/aviation/weather/altimeterTrend";
 import { formatTrend, formatTrendChange, speakAltimeter } from "@/aviation/weather/text/altimeter";
 import { AppIcon, type IconName } from "@/components/common/AppIcon";
@@ -11,6 +11,7 @@ import { SPACING } from "@/contexts/theme";
 import { scaleSize } from "@/utils/scale";
 import { formatObservedCaption } from "./observedCaption";
 
+const TREND_WIDTH = scaleSize(125);
 const TREND_ICONS: Record<AltimeterTrend["direction"], IconName> = {
 	rising: "north-east",
 	falling: "south-east",
@@ -18,6 +19,7 @@ const TREND_ICONS: Record<AltimeterTrend["direction"], IconName> = {
 };
 
 export function AltimeterSection({ status, options }: AirportView) {
+	const { fontScale } = useWindowDimensions();
 	const trend = status.altimeterTrend;
 	const altimeterInHg = status.metar?.altimeterInHg ?? null;
 	return (
@@ -29,7 +31,7 @@ export function AltimeterSection({ status, options }: AirportView) {
 				style={styles.row}
 			>
 				<KollsmanWindow altimeterInHg={altimeterInHg} options={options} />
-				<View style={styles.trend}>
+				<View style={[styles.trend, { flexBasis: TREND_WIDTH * fontScale }]}>
 					<Row>
 						{trend && <AppIcon name={TREND_ICONS[trend.direction]} size={22} />}
 						<AppText variant={trend ? "row" : "title"}>{formatTrend(trend)}</AppText>
@@ -43,5 +45,5 @@ export function AltimeterSection({ status, options }: AirportView) {
 
 const styles = StyleSheet.create({
 	row: { columnGap: SPACING.medium },
-	trend: { flexGrow: 1, flexBasis: scaleSize(125) },
+	trend: { flexGrow: 1, flexShrink: 1 },
 });

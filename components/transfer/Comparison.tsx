@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Column } from "@/components/common/Column";
-import { DetailText } from "@/components/common/DetailText";
 import { SPACING } from "@/contexts/theme";
 import { usePalette } from "@/contexts/ThemeContext";
 
@@ -30,7 +29,7 @@ function ValueCell({ value, detail }: ComparedValue) {
 	return (
 		<View style={styles.cell}>
 			<AppText variant="title">{value}</AppText>
-			{detail !== "" && <DetailText color="muted">{detail}</DetailText>}
+			{detail !== "" && <AppText color="muted">{detail}</AppText>}
 		</View>
 	);
 }
