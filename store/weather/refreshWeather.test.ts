@@ -5,6 +5,7 @@ import {
 	EXCEEDED_GROUPS,
 	WITHIN_GROUPS,
 } from "@/test/support/weatherFixtures";
+import { yieldToEventLoop } from "@/utils/async";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/utils/time";
 import { settingsChanged } from "../settings/settingsSlice";
 import { selectWeatherFailure } from "./refreshSlice";
@@ -139,4 +140,13 @@ test("stored weather stays bounded over a year", async () => {
 		await phone.dispatch(refreshWeather([`K${100 + day}`]));
 	}
 	expect([...phone.services.storage.rows.values()].join("").length).toBeLessThan(30_000);
+});
+
+test("a refresh of a station that is already loading waits for that request", async () => {
+	const phone = await launchPhone([]);
+	const { dispatch } = phone.runtime.store;
+	phone.handleRequest = (_url, getSampleResponse) => yieldToEventLoop().then(getSampleResponse);
+	void dispatch(refreshMetars(["KDEN"]));
+	await dispatch(refreshMetars(["KDEN"]));
+	expect(phone.getState().weather.stations).toMatchObject([{ station: "KDEN" }]);
 });
