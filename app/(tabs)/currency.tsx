@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import { use } from "react";
 import { AIRCRAFT_SCOPE_NOTE } from "@/aviation/currency/labels";
 import { AppText } from "@/components/common/AppText";
 import { TextButton } from "@/components/controls/TextButton";
@@ -7,6 +8,7 @@ import { IfrQuestionPrompt } from "@/components/currency/IfrQuestionPrompt";
 import { openNewEntry } from "@/components/log/entryRoutes";
 import { Page } from "@/components/page/Page";
 import { NotificationNotice } from "@/components/settings/NotificationNotice";
+import { NotificationTapContext } from "@/contexts/NotificationTapContext";
 import { useAppSelector } from "@/store/hooks";
 import { selectCurrencyStatuses, selectIfrQuestion } from "@/store/log/currencySelectors";
 
@@ -15,9 +17,11 @@ export { ErrorPage as ErrorBoundary } from "@/components/root/ErrorPage";
 export default function CurrencyScreen() {
 	const statuses = useAppSelector(selectCurrencyStatuses);
 	const ifrQuestion = useAppSelector(selectIfrQuestion);
+	const notificationTapCount = use(NotificationTapContext);
 	const isAnswerNeeded = statuses.some((status) => status.reason === "unanswered");
 	return (
 		<Page
+			key={notificationTapCount}
 			title="Currency"
 			leftAction={{ icon: "list", label: "Log", onPress: () => router.push("/log") }}
 			rightAction={{ icon: "add", label: "Add entry", onPress: () => openNewEntry() }}

@@ -1,4 +1,6 @@
+import { use } from "react";
 import { HomePage } from "@/components/home/HomePage";
+import { NotificationTapContext } from "@/contexts/NotificationTapContext";
 import { selectPrimaryAirport } from "@/store/favorites/favoritesSlice";
 import { useAppSelector } from "@/store/hooks";
 
@@ -6,5 +8,6 @@ export { ErrorPage as ErrorBoundary } from "@/components/root/ErrorPage";
 
 export default function HomeScreen() {
 	const airport = useAppSelector(selectPrimaryAirport);
-	return airport && <HomePage airport={airport} />;
+	const notificationTapCount = use(NotificationTapContext);
+	return airport && <HomePage key={notificationTapCount} airport={airport} />;
 }
