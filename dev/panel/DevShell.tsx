@@ -8,6 +8,7 @@ import { DataControls } from "./DataControls";
 import { DeviceControls } from "./DeviceControls";
 import { NotificationList } from "./NotificationList";
 import type { PanelProps } from "./panelProps";
+import { PhoneFrame } from "./PhoneFrame";
 import { WeatherControls } from "./WeatherControls";
 import "./shell.css";
 
@@ -46,9 +47,9 @@ function DevTools({ watch, ...panelProps }: DevShellProps) {
 export function DevShell(props: DevShellProps) {
 	return (
 		<div className="dev-shell">
-			<main className="dev-phone">
+			<PhoneFrame>
 				<AppRoot runtime={props.runtime} />
-			</main>
+			</PhoneFrame>
 			<DevTools {...props} />
 		</div>
 	);
