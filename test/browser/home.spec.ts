@@ -74,8 +74,8 @@ test("an untowered airport's runway note names no tower", async ({ app }) => {
 
 test.describe("a primary airport with no station", () => {
 	test.beforeEach(async ({ app }) => {
-		await app.launchWithAirport("CO12");
-		await app.expectTexts("KDEN");
+		await app.launchWithAirport("00AA");
+		await app.expectTexts("KTQK");
 	});
 
 	test("Refresh updates the nearest reporting airport", async ({ app }) => {
@@ -85,20 +85,20 @@ test.describe("a primary airport with no station", () => {
 		await app.openTab("Home");
 		await app.clickPanelButton("+15 min");
 		await app.sendMetar("27008KT 10SM CLR 15/05 A2992");
-		await app.expectTexts(/^Denver.*just\snow$/);
+		await app.expectTexts(/^Scott.*just\snow$/);
 		for (let stepIndex = 0; stepIndex < 3; stepIndex++) await app.clickPanelButton("+15 min");
-		await app.expectTexts(/^Denver.*45\smin\sago$/);
+		await app.expectTexts(/^Scott.*45\smin\sago$/);
 		await app.tapButton("Refresh weather");
-		await app.expectTexts(/^Denver.*\s[89]\smin\sago$/);
+		await app.expectTexts(/^Scott.*\s[89]\smin\sago$/);
 	});
 
 	test("a failed request for the nearest reporting airport is shown", async ({ app }) => {
 		await app.setPanelOption("Scenario", "HTTP error");
-		await app.expectTexts("KDEN", /refused the request/);
+		await app.expectTexts("KTQK", /refused the request/);
 	});
 
 	test("Minimums says that no alert will come", async ({ app }) => {
 		await app.tapButton("Personal minimums");
-		await app.expectTexts(/^CO12 isn't reporting weather, so you get no alerts/);
+		await app.expectTexts(/^00AA isn't reporting weather, so you get no alerts/);
 	});
 });
