@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/common/AppText";
 import { Column } from "@/components/common/Column";
+import { DetailText } from "@/components/common/DetailText";
 import { SPACING } from "@/contexts/theme";
 import { usePalette } from "@/contexts/ThemeContext";
 
@@ -29,7 +30,11 @@ function ValueCell({ value, detail }: ComparedValue) {
 	return (
 		<View style={styles.cell}>
 			<AppText variant="title">{value}</AppText>
-			{detail !== "" && <AppText color="muted">{detail}</AppText>}
+			{detail !== "" && (
+				<DetailText color="muted" maxUnbrokenLength={8}>
+					{detail}
+				</DetailText>
+			)}
 		</View>
 	);
 }
