@@ -7,6 +7,8 @@ import { SPACING } from "@/contexts/theme";
 interface MinimumsMarkProps {
 	state: MinimumsState;
 	label: string;
+	/** A check mark beside a thunderstorm would read as good news. */
+	hasHazards: boolean;
 	isLarge?: boolean;
 }
 
@@ -16,10 +18,11 @@ const STATE_ICONS: Record<MinimumsState, IconName> = {
 	unknown: "help-outline",
 };
 
-export function MinimumsMark({ state, label, isLarge }: MinimumsMarkProps) {
+export function MinimumsMark({ state, label, hasHazards, isLarge }: MinimumsMarkProps) {
+	const icon = state === "within" && hasHazards ? "warning-amber" : STATE_ICONS[state];
 	return (
 		<View style={styles.mark}>
-			<AppIcon name={STATE_ICONS[state]} size={isLarge ? 26 : 16} />
+			<AppIcon name={icon} size={isLarge ? 26 : 16} />
 			<AppText variant={isLarge ? "value" : "caption"}>{label}</AppText>
 		</View>
 	);

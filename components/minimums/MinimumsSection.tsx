@@ -17,7 +17,12 @@ export function MinimumsSection({ status, now, options }: AirportView) {
 	return (
 		<Touchable onPress={() => router.push("/minimums")}>
 			<AppText>Minimums</AppText>
-			<MinimumsMark isLarge state={state} label={formatMinimumsState(state)} />
+			<MinimumsMark
+				isLarge
+				state={state}
+				hasHazards={status.hazards.length > 0}
+				label={formatMinimumsState(state)}
+			/>
 			{formatMinimumsLines(status, options).map((line) => (
 				<AppText key={line}>{line}</AppText>
 			))}

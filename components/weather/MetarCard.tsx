@@ -60,6 +60,7 @@ const CardContent = memo(function CardContent({
 			</DetailText>
 			<MinimumsMark
 				state={minimumsCheck.state}
+				hasHazards={status.hazards.length > 0}
 				label={joinDetails([
 					formatMinimumsHeadline(minimumsCheck.state),
 					formatHazards(status.hazards),

@@ -1,6 +1,8 @@
 import { act, screen } from "expo-router/testing-library";
 import { RefreshControl } from "react-native";
 import * as sky from "@/aviation/sky/sky";
+import { AppIcon } from "@/components/common/AppIcon";
+import { MinimumsMark } from "@/components/minimums/MinimumsMark";
 import { entrySaved } from "@/store/log/logSlice";
 import { createNightEntry } from "@/test/support/logFixtures";
 import { renderApp } from "@/test/support/renderApp";
@@ -41,6 +43,17 @@ test.each([
 	await phone.dispatch(entrySaved(createNightEntry("2026-12-28")));
 	await renderApp(phone, url);
 	expect(await screen.findByText(expectedText, {}, WAIT_OPTIONS)).toBeOnTheScreen();
+});
+
+test.each([
+	["/", "-RA", "check"],
+	["/", "-FZRA", "warning-amber"],
+	["/favorites", "TS", "warning-amber"],
+])("%s marks %s within minimums with the %s icon", async (url, weatherCode, expectedIcon) => {
+	const typedMetar = `30005KT 10SM ${weatherCode} OVC045 01/M02 A2992`;
+	await renderApp(await launchPhone(["KBJC"], { typedMetar }), url);
+	await screen.findAllByText(/^Within/, {}, WAIT_OPTIONS);
+	expect(screen.UNSAFE_getByType(MinimumsMark).findByType(AppIcon).props.name).toBe(expectedIcon);
 });
 
 test("a fresh install shows the disclaimer", async () => {
