@@ -19,12 +19,12 @@ export interface TouchableProps extends Omit<PressableProps, "style" | "onPress"
 // lands on whichever control replaced the first, such as Save in place of Add.
 let previousTap: Tap | null = null;
 
-/** Records the tap, and returns false if it repeats the previous one. */
+/** Only accepted taps are recorded, so continuous tapping cannot suppress every press. */
 function acceptTap({ nativeEvent, timeStamp }: GestureResponderEvent): boolean {
 	const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, timeMs: timeStamp };
-	const isRepeat = isDoubleTap(previousTap, tap);
+	if (isDoubleTap(previousTap, tap)) return false;
 	previousTap = tap;
-	return !isRepeat;
+	return true;
 }
 
 export function Touchable({ style, onPress, disabled, ...pressableProps }: TouchableProps) {
