@@ -60,3 +60,9 @@ test("a share deletes the previously shared file", async () => {
 	await shareText("log-2.csv", "second");
 	expect(previousFile.exists).toBe(false);
 });
+
+test("a file written in several slices is whole", async () => {
+	const text = "2026-12-28,Café 🛩\n".repeat(40_000);
+	const file = await shareText("log.csv", text);
+	expect((await file.text()) === text).toBe(true);
+});

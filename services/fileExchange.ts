@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
+import { visitTextSlices } from "@/utils/textSlices";
 
 export interface PickedFile {
 	name: string;
@@ -53,7 +54,7 @@ export const nativeFileExchange: FileExchange = {
 		shareDirectory.create();
 		const file = new File(shareDirectory, name);
 		file.create();
-		file.write(text);
+		await visitTextSlices(text, (slice) => file.write(slice, { append: true }));
 		await shareAsync(file.uri, { mimeType });
 	},
 };

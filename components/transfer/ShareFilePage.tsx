@@ -9,7 +9,6 @@ import type { SharedFile } from "@/services/fileExchange";
 import { useAppDispatch } from "@/store/hooks";
 import { shareFile } from "@/store/transfer/files";
 import type { AppThunk } from "@/store/types";
-import { yieldToEventLoop } from "@/utils/async";
 import { ProgressPage } from "./ProgressPage";
 import { useTransferTask } from "./useTransferTask";
 
@@ -40,8 +39,6 @@ export function ShareFilePage({
 		);
 		if (!file) return;
 		await task.runExclusively(async () => {
-			// Writing the file is synchronous, so it must not extend the last slice of work.
-			await yieldToEventLoop();
 			await dispatch(shareFile(file));
 			setSharedFileName(file.name);
 		});

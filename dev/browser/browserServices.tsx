@@ -5,6 +5,7 @@ import type { BundledFiles } from "@/services/bundledFiles";
 import type { DateTimePickerProps } from "@/services/dateTimePicker";
 import type { FileExchange } from "@/services/fileExchange";
 import type { KeyValueStorage } from "@/services/storage";
+import { visitTextSlices } from "@/utils/textSlices";
 
 /** IndexedDB, because localStorage is too small for an imported logbook. */
 export const browserStorage: KeyValueStorage = {
@@ -35,7 +36,9 @@ export const browserFileExchange: FileExchange = {
 			input.click();
 		}),
 	async shareFile({ name, mimeType, text }) {
-		const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+		const parts: Blob[] = [];
+		await visitTextSlices(text, (slice) => parts.push(new Blob([slice])));
+		const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
 		Object.assign(document.createElement("a"), { href, download: name }).click();
 		URL.revokeObjectURL(href);
 	},
