@@ -11,6 +11,9 @@ import { MINUTE_MS } from "@/utils/time";
 import { favoriteAdded } from "../favorites/favoritesSlice";
 import { minimumsSaved } from "../minimums/minimumsSlice";
 import { createRuntime } from "../runtime";
+import { parseBackup } from "../transfer/backupFormat";
+import { createBackupFile } from "../transfer/exportThunks";
+import { restoreBackup } from "../transfer/restoreThunks";
 import { refreshFavorites, refreshMetars } from "../weather/refreshWeather";
 
 const EXCEEDED_TITLE = "KXYZ minimums exceeded";
@@ -92,6 +95,15 @@ test("changing the primary airport sends nothing", async () => {
 	await phone.dispatch(favoriteAdded({ airport: runwaylessAirport, isPrimary: true }));
 	expect(phone.getState().notifications.alerts.lastTold).toBe("exceeded");
 	expect(listSentTitles()).toEqual([]);
+});
+
+test("the first crossing after restoring identical settings alerts", async () => {
+	const { phone, listSentTitles } = await launchWithSpy();
+	const { text } = await phone.dispatch(createBackupFile());
+	await phone.dispatch(restoreBackup(await parseBackup(text)));
+	publishExceededMetar(phone);
+	await phone.dispatch(refreshMetars(["KXYZ"]));
+	expect(listSentTitles()).toEqual([EXCEEDED_TITLE]);
 });
 
 test("alerts that are switched off send nothing", async () => {

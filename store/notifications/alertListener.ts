@@ -46,7 +46,8 @@ function selectAlertSettingsKey({ favorites, minimums }: RootState): string {
 
 export const alertListener: StoreListener = {
 	selectInputs: (state) => [
-		selectAlertSettingsKey(state),
+		state.favorites.primaryIdent,
+		state.minimums,
 		selectPrimaryWeather(state),
 		selectCanNotify(state),
 	],
