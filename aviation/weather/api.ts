@@ -1,10 +1,13 @@
 import type { BoundingBox } from "@/aviation/airports/types";
-import { SECOND_MS } from "@/utils/time";
+import { MINUTE_MS, SECOND_MS } from "@/utils/time";
 
 /** Ends with a slash: a request URL is this followed by a path built below. */
 export const WEATHER_BASE_URL = "https://aviationweather.gov/api/data/";
 export const WEATHER_USER_AGENT = "Tiedown/1.0 (pilot weather companion)";
 export const WEATHER_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** The service allows one request per resource per minute. */
+export const MIN_REQUEST_INTERVAL_MS = MINUTE_MS;
 
 /** The service silently truncates a reply at this many records. */
 export const MAX_REPLY_RECORD_COUNT = 400;

@@ -4,6 +4,7 @@ import type { Runway, RunwayEnd } from "@/aviation/airports/types";
 import { getWindComponents } from "@/aviation/weather/runwayWind";
 import { formatRunwayLines } from "@/aviation/weather/text/runway";
 import { formatFeet } from "@/aviation/weather/text/sky";
+import { padDegrees } from "@/aviation/weather/text/wind";
 import { AppText } from "@/components/common/AppText";
 import { Badge } from "@/components/common/Badge";
 import { Column } from "@/components/common/Column";
@@ -24,7 +25,7 @@ export function RunwayDetails({ runway, status, now, options }: RunwayDetailsPro
 	const formatHeading = ({ headingTrueDeg }: RunwayEnd) =>
 		headingTrueDeg === null
 			? DASH
-			: `${String(toMagneticHeadingDeg(headingTrueDeg, status.airport, now)).padStart(3, "0")}°`;
+			: `${padDegrees(toMagneticHeadingDeg(headingTrueDeg, status.airport, now))}°`;
 
 	return (
 		<Column gap="tiny">

@@ -1,7 +1,8 @@
+import { MIN_REQUEST_INTERVAL_MS } from "@/aviation/weather/api";
 import { findMaxBy } from "@/aviation/weather/ranking";
 import { mergeMetars, mergeTaf, METAR_HISTORY_HOURS } from "@/aviation/weather/stationWeather";
 import { classifyWeatherError, type Reports, type WeatherService } from "@/services/weatherService";
-import { HOUR_MS, MINUTE_MS, type Timestamp } from "@/utils/time";
+import { HOUR_MS, type Timestamp } from "@/utils/time";
 import { deviceChanged } from "../device/deviceSlice";
 import { selectFavoriteStations } from "../favorites/favoritesSlice";
 import type { StoreListener } from "../listeners";
@@ -10,8 +11,6 @@ import { requestFinished, requestStarted, type RequestType } from "./refreshSlic
 import { storeWeather } from "./storeWeather";
 import { selectWeatherByStation, type StoredWeather } from "./weatherSlice";
 
-/** The service allows one request per resource per minute. */
-const MIN_REQUEST_INTERVAL_MS = MINUTE_MS;
 /** Covers reports that reach the service late. */
 const HISTORY_OVERLAP_HOURS = 1;
 

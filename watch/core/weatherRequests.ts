@@ -1,6 +1,7 @@
 import {
 	buildMetarPath,
 	buildTafPath,
+	MIN_REQUEST_INTERVAL_MS,
 	WEATHER_BASE_URL,
 	WEATHER_TIMEOUT_MS,
 	WEATHER_USER_AGENT,
@@ -12,8 +13,6 @@ import { MINUTE_MS, type Timestamp } from "@/utils/time";
 import type { Environment, FetchRequest } from "./protocol";
 import type { Transition, WatchState } from "./state";
 
-/** The service allows one request a minute for each resource. */
-const MIN_REQUEST_INTERVAL_MS = MINUTE_MS;
 /** Without it, a tick that comes seconds before the interval ends would double the interval. */
 const TICK_TOLERANCE_MS = MINUTE_MS;
 /** The time that a running phone app gets to refresh and send its snapshot. */

@@ -11,7 +11,7 @@ function readsAsCalm(wind: Wind): boolean {
 	return isCalm(wind) && wind.gustKt === null;
 }
 
-function padDegrees(degrees: number): string {
+export function padDegrees(degrees: number): string {
 	return String(Math.round(degrees) || 360).padStart(3, "0");
 }
 
